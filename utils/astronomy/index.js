@@ -1,0 +1,2 @@
+export { vernalEquinox } from './equinox';
+export { sunInSky } from './sunPosition';

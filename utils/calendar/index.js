@@ -1,0 +1,9 @@
+export * from './conversion';
+export * from './days';
+export {
+  canShiftMonth,
+  correctionShift,
+  shiaMonthStatus,
+  withMonthShifted,
+  withoutCorrection,
+} from './shia';

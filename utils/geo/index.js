@@ -1,0 +1,3 @@
+export * from './heading';
+export * from './magneticModel';
+export * from './qibla';

@@ -1,0 +1,2 @@
+export { timesFor } from './timesFor';
+export * from './upcoming';

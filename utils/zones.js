@@ -1,0 +1,43 @@
+import moment from 'moment-timezone';
+import { DAY, MINUTE } from '../constants/time';
+
+const zonesByName = new Map();
+
+function zoneNamed(tz) {
+  let zone = zonesByName.get(tz);
+  if (!zone) {
+    zone = moment.tz.zone(tz);
+    if (!zone) throw new RangeError(`Unknown time zone: ${tz}`);
+    zonesByName.set(tz, zone);
+  }
+  return zone;
+}
+
+export const isKnownZone = (tz) => moment.tz.zone(tz) !== null;
+
+/** Minutes east of UTC, from the bundled zone data and never the phone's. */
+export const offsetMinutes = (tz, time) => 0 - zoneNamed(tz).utcOffset(time);
+
+/** The day, and the whole minutes since its midnight, on a clock `offset` minutes east of UTC. */
+export function wallClockAtOffset(offset, time) {
+  const local = time + offset * MINUTE;
+  const day = Math.floor(local / DAY);
+  return { day, minutes: Math.floor((local - day * DAY) / MINUTE), offset };
+}
+
+export const wallClock = (tz, time) => wallClockAtOffset(offsetMinutes(tz, time), time);
+
+/**
+ * The instant at which a clock reads `minutes` on `day`. A reading that happens twice gives the
+ * first; one that is skipped gives the instant as long after the change.
+ * @param {(time: number) => number} offsetAt minutes east of UTC at an instant
+ */
+export function instantOf(offsetAt, day, minutes) {
+  const reading = day * DAY + minutes * MINUTE;
+  const candidates = [reading - DAY, reading + DAY].map(
+    (nearby) => reading - offsetAt(nearby) * MINUTE,
+  );
+  return candidates.find((time) => time + offsetAt(time) * MINUTE === reading) ?? candidates[0];
+}
+
+export const roundToMinute = (time) => Math.round(time / MINUTE) * MINUTE;
