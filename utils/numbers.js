@@ -6,3 +6,7 @@ export const modulo = (value, divisor) => ((value % divisor) + divisor) % diviso
 /** The whole numbers from `first` to `last`, both included. */
 export const range = (first, last) =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);
+
+export const padToTwoDigits = (value) => String(value).padStart(2, '0');
+
+export const roundToTenth = (value) => Math.round(value * 10) / 10;

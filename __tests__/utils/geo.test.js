@@ -1,5 +1,5 @@
 import { Coordinates, Qibla } from 'adhan';
-import { readingForPose } from '../../dev/standIns/phonePose';
+import { createSensorReading } from '../../dev/fakes/sensorReading';
 import { shortestTurn } from '../../utils/angles';
 import {
   hasUsableCourse,
@@ -94,15 +94,18 @@ describe('the heading', () => {
   });
 
   test('is smoothed through north, not round by south', () => {
-    const average = smoothReading(readingForPose({ heading: 359 }), readingForPose({ heading: 1 }));
+    const average = smoothReading(
+      createSensorReading({ heading: 359 }),
+      createSensorReading({ heading: 1 }),
+    );
     expect(headingFromSensors(average)).toBeCloseTo(359.5, 1);
     expect(shortestTurn(359, 1)).toBe(2);
   });
 
   test('needs the phone away from upright', () => {
-    expect(isHeldTooSteeply(readingForPose({ heading: 0, pitch: 60, roll: 60 }))).toBe(false);
-    expect(isHeldTooSteeply(readingForPose({ heading: 0, pitch: 85 }))).toBe(true);
-    expect(isHeldTooSteeply(readingForPose({ heading: 0, pitch: 170 }))).toBe(true);
+    expect(isHeldTooSteeply(createSensorReading({ heading: 0, pitch: 60, roll: 60 }))).toBe(false);
+    expect(isHeldTooSteeply(createSensorReading({ heading: 0, pitch: 85 }))).toBe(true);
+    expect(isHeldTooSteeply(createSensorReading({ heading: 0, pitch: 170 }))).toBe(true);
   });
 
   const expected = { strengthMicrotesla: 48, inclination: 55 };
@@ -114,7 +117,7 @@ describe('the heading', () => {
     [{ strength: 30, dip: -20 }, null, false],
     [{ strength: 150 }, null, true],
   ])('a field of %j where %j is expected: disturbed is %s', (pose, model, disturbed) => {
-    expect(isDisturbed(readingForPose({ heading: 40, ...pose }), model)).toBe(disturbed);
+    expect(isDisturbed(createSensorReading({ heading: 40, ...pose }), model)).toBe(disturbed);
   });
 
   test.each([

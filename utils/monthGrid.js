@@ -1,0 +1,45 @@
+import { RAMADAN } from '../constants/calendars';
+import { FIRST_DAY, fromDay, LAST_DAY, monthSpan, nearestBrowsable, weekdayOf } from './calendar';
+import { modulo, range } from './numbers';
+
+/** Returns the month of `calendar` that contains `day`, with its span and its range limits. */
+export function getMonthContaining(calendar, day, corrections) {
+  const { year, month } = fromDay(calendar, day, corrections);
+  const { firstDay, lastDay } = monthSpan(calendar, { year, month }, corrections);
+  return {
+    calendar,
+    year,
+    month,
+    firstDay,
+    lastDay,
+    hasPrevious: firstDay > FIRST_DAY,
+    hasNext: lastDay < LAST_DAY,
+  };
+}
+
+/** Splits a month into rows of seven days; positions outside the month are null. */
+export function splitIntoWeeks({ firstDay, lastDay }, firstWeekday) {
+  const gridStart = firstDay - modulo(weekdayOf(firstDay) - firstWeekday, 7);
+  const weeks = [];
+  for (let weekStart = gridStart; weekStart <= lastDay; weekStart += 7) {
+    const days = range(weekStart, weekStart + 6);
+    weeks.push(days.map((day) => (day >= firstDay && day <= lastDay ? day : null)));
+  }
+  return weeks;
+}
+
+/** Returns the day to keep visible when the calendar changes: `selectedDay` or the midpoint. */
+export function getAnchorDay({ firstDay, lastDay }, selectedDay) {
+  if (selectedDay >= firstDay && selectedDay <= lastDay) return selectedDay;
+  return nearestBrowsable(Math.floor((firstDay + lastDay) / 2));
+}
+
+export const listBrowsableDays = ({ firstDay, lastDay }) =>
+  range(Math.max(firstDay, FIRST_DAY), Math.min(lastDay, LAST_DAY));
+
+/** Returns the first day of the Ramadan that contains or follows `day`. */
+export function findRamadanStart(day, lunarVariant, corrections) {
+  const date = fromDay(lunarVariant, day, corrections);
+  const year = date.month > RAMADAN ? date.year + 1 : date.year;
+  return monthSpan(lunarVariant, { year, month: RAMADAN }, corrections).firstDay;
+}

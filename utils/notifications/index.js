@@ -1,0 +1,3 @@
+export { planNotifications } from './planNotifications';
+export { createNotificationScheduler } from './scheduler';
+export { listEnabledAlerts } from './prayerAlerts';

@@ -1,0 +1,4 @@
+export * from './dateIndex';
+export * from './draft';
+export * from './recurrence';
+export * from './search';
