@@ -61,7 +61,7 @@ export const LINE_HEIGHT_RATIO = 1.55;
 
 export const MAX_FONT_SCALE = 2;
 /** Above this font scale, side-by-side layouts stack vertically. */
-export const LARGE_FONT_SCALE = 1.2;
+export const LARGE_FONT_SCALE = 1.15;
 
 /** `maxScale` caps the system font scale for text that is already large or has a fixed width. */
 export const TEXT_VARIANTS = {

@@ -49,3 +49,10 @@ export function parseCoordinate(text, hemisphereSign, maxDegrees) {
   }
   return { degrees: degrees > 0 ? degrees * hemisphereSign : degrees };
 }
+
+/** Creates the location of a bare position, with the zone and name of the cities around it. */
+export async function resolveLocation(kind, position, deviceTimeZone, now) {
+  const { surroundingsOf } = await import('./cities');
+  const surroundings = surroundingsOf(position, deviceTimeZone, now);
+  return createLocation(kind, { ...position, ...surroundings }, now);
+}

@@ -1,20 +1,15 @@
 import { nearestBrowsable } from '../calendar';
-import { occurrencesBetween } from '../occasions';
+import { getReminderMinutes, occurrencesBetween } from '../occasions';
 import { instantOf } from '../zones';
 
 /** One leap year plus the longest lead time, so every occasion has a pending reminder. */
 const HORIZON_DAYS = 366 + 7;
 
-function parseMinuteOfDay(remindTime) {
-  const [hour, minute] = remindTime.split(':').map(Number);
-  return hour * 60 + minute;
-}
-
 function listOccasionReminders(occasion, today, { lunarVariant, corrections }) {
   const firstDay = nearestBrowsable(today);
   const lastDay = firstDay + HORIZON_DAYS;
   const leadTimes = occasion.remindDaysBefore > 0 ? [occasion.remindDaysBefore, 0] : [0];
-  const minuteOfDay = parseMinuteOfDay(occasion.remindTime);
+  const minuteOfDay = getReminderMinutes(occasion);
   return occurrencesBetween(occasion, firstDay, lastDay, lunarVariant, corrections).flatMap((day) =>
     leadTimes.map((leadDays) => ({
       id: `${occasion.notificationId}:${day}:${leadDays}`,

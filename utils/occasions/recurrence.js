@@ -23,10 +23,12 @@ export function findNextOccurrence(occasion, startDay, lunarVariant, corrections
   return day >= startDay ? day : getOccurrenceInYear(occasion, year + 1, calendar, corrections);
 }
 
-/** Returns the years from `originYear` to `day` in the occasion's basis; null if unknown or < 0. */
-export function countYears(occasion, day, lunarVariant, corrections) {
-  if (occasion.originYear === null) return null;
-  const calendar = calendarOfBasis(occasion.basis, lunarVariant);
-  const yearCount = fromDay(calendar, day, corrections).year - occasion.originYear;
-  return yearCount < 0 ? null : yearCount;
+/** Returns `occurrenceYear` minus the origin year; null if that is unknown or negative. */
+export const countYears = ({ originYear }, occurrenceYear) =>
+  originYear === null || occurrenceYear < originYear ? null : occurrenceYear - originYear;
+
+/** Returns the occasion's "HH:mm" reminder time as minutes since midnight. */
+export function getReminderMinutes({ remindTime }) {
+  const [hour, minute] = remindTime.split(':').map(Number);
+  return hour * 60 + minute;
 }

@@ -1,2 +1,3 @@
+export * from './localTimes';
 export { timesFor } from './timesFor';
 export * from './upcoming';

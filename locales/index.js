@@ -1,0 +1,34 @@
+import { I18n } from 'i18n-js';
+import { MODES } from '../constants/modes';
+import { createDateFormats } from './dateFormats';
+import en from './en.json';
+import fa from './fa.json';
+import { createNumberFormats } from './numberFormats';
+import { createTimeFormats } from './timeFormats';
+
+const TRANSLATIONS = { en, fa };
+const i18n = new I18n(TRANSLATIONS);
+
+/** Creates the translator and the formatters for the given display settings. */
+export function createLocale({ mode, use24h, afghanMonthsEnabled, lunarVariant, corrections }) {
+  const { common, names } = TRANSLATIONS[mode];
+  const numberFormats = createNumberFormats(mode);
+  const base = {
+    mode,
+    ...MODES[mode],
+    ...numberFormats,
+    names,
+    /** `params` must not contain user text: its digits and "%{…}" sequences would be rewritten. */
+    getText: (key, params) =>
+      numberFormats.localizeDigits(i18n.t(key, { ...params, locale: mode })),
+    /** Reads the field of the current language, such as `nameFa` for "name". */
+    getLocalizedField: (record, field) => record[mode === 'fa' ? `${field}Fa` : `${field}En`],
+    /** Skips empty items. */
+    joinList: (items) => items.filter(Boolean).join(common.listSeparator),
+  };
+  return {
+    ...base,
+    ...createDateFormats(base, { afghanMonthsEnabled, lunarVariant, corrections }),
+    ...createTimeFormats(base, use24h),
+  };
+}

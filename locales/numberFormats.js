@@ -1,0 +1,35 @@
+const PERSIAN_DIGITS = '۰۱۲۳۴۵۶۷۸۹';
+const SEPARATORS = { fa: { decimal: '٫', group: '٬' }, en: { decimal: '.', group: ',' } };
+const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;
+
+export function createNumberFormats(mode) {
+  const isPersian = mode === 'fa';
+
+  const localizeDigits = (value) =>
+    isPersian ? String(value).replace(/\d/g, (digit) => PERSIAN_DIGITS[digit]) : String(value);
+
+  /** Without bidi isolates, right-to-left text reorders the signs in "03:12*" and "−33.9°". */
+  const isolateLtr = (text) => (isPersian ? `\u2066${text}\u2069` : text);
+
+  function formatDecimal(value, fractionDigits, suffix = '') {
+    const digits = Math.abs(value).toFixed(fractionDigits);
+    const sign = value < 0 && Number(digits) !== 0 ? '−' : '';
+    const number = localizeDigits(digits).replace('.', SEPARATORS[mode].decimal);
+    return isolateLtr(`${sign}${number}${suffix}`);
+  }
+
+  function formatSignedInteger(value) {
+    if (value === 0) return localizeDigits(0);
+    return isolateLtr(`${value < 0 ? '−' : '+'}${localizeDigits(Math.abs(value))}`);
+  }
+
+  return {
+    localizeDigits,
+    isolateLtr,
+    formatDecimal,
+    formatSignedInteger,
+    formatDegrees: (value, fractionDigits = 0) => formatDecimal(value, fractionDigits, '°'),
+    formatGroupedInteger: (value) =>
+      localizeDigits(value.toFixed(0).replace(THOUSANDS_BOUNDARY, SEPARATORS[mode].group)),
+  };
+}
