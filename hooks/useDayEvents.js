@@ -1,0 +1,21 @@
+import { useCallback } from 'react';
+import { isBrowsable } from '../utils/calendar';
+import { holidaysOn } from '../utils/holidays';
+import { useFindOccasions } from './useOccasions';
+import { useSettings } from './useSettings';
+
+const NO_EVENTS = { holidays: [], occasions: [] };
+
+/** Returns `getDayEvents(day)`, which gives `{ holidays, occasions }` under the current settings. */
+export function useGetDayEvents() {
+  const { holidaysEnabled, corrections } = useSettings();
+  const findOccasions = useFindOccasions();
+  return useCallback(
+    (day) => {
+      if (!isBrowsable(day)) return NO_EVENTS;
+      const holidays = holidaysEnabled ? holidaysOn(day, corrections) : [];
+      return { holidays, occasions: findOccasions(day) };
+    },
+    [holidaysEnabled, corrections, findOccasions],
+  );
+}
