@@ -76,6 +76,7 @@ export const TEXT_VARIANTS = {
   gridPrimary: { fontSize: 18, maxScale: 1.6 },
   gridSecondary: { fontSize: 12, maxScale: 1.6 },
   compact: { fontSize: 14, maxScale: 1.3 },
+  tableHeader: { fontSize: 12, maxScale: 1 },
   dialCardinal: { fontSize: 18, maxScale: 1 },
   dialLabel: { fontSize: 12, maxScale: 1 },
 };

@@ -1,6 +1,7 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { isBrowsable } from '../utils/calendar';
 import { holidaysOn } from '../utils/holidays';
+import { range } from '../utils/numbers';
 import { useFindOccasions } from './useOccasions';
 import { useSettings } from './useSettings';
 
@@ -17,5 +18,14 @@ export function useGetDayEvents() {
       return { holidays, occasions: findOccasions(day) };
     },
     [holidaysEnabled, corrections, findOccasions],
+  );
+}
+
+/** Returns `{ day, holidays, occasions }` for each day of a month. */
+export function useMonthEvents({ firstDay, lastDay }) {
+  const getDayEvents = useGetDayEvents();
+  return useMemo(
+    () => range(firstDay, lastDay).map((day) => ({ day, ...getDayEvents(day) })),
+    [firstDay, lastDay, getDayEvents],
   );
 }

@@ -52,6 +52,8 @@ export function createDateFormats(locale, { afghanMonthsEnabled, lunarVariant, c
   return {
     primaryCalendar,
     secondaryBases,
+    /** Returns the calendar to show beside a date in `basis`. */
+    getOtherBasis: (basis) => locale.bases.find((candidate) => candidate !== basis),
     getDate,
     getMonthName,
     getWeekdayName,

@@ -23,13 +23,17 @@ export function createNumberFormats(mode) {
     return isolateLtr(`${value < 0 ? '−' : '+'}${localizeDigits(Math.abs(value))}`);
   }
 
+  function formatKilometres(value) {
+    if (value < 10) return formatDecimal(value, 1);
+    return localizeDigits(value.toFixed(0).replace(THOUSANDS_BOUNDARY, SEPARATORS[mode].group));
+  }
+
   return {
     localizeDigits,
     isolateLtr,
     formatDecimal,
     formatSignedInteger,
     formatDegrees: (value, fractionDigits = 0) => formatDecimal(value, fractionDigits, '°'),
-    formatGroupedInteger: (value) =>
-      localizeDigits(value.toFixed(0).replace(THOUSANDS_BOUNDARY, SEPARATORS[mode].group)),
+    formatKilometres,
   };
 }

@@ -9,11 +9,12 @@ import {
   listLegendLines,
 } from './prayerText';
 
-function formatEntry(locale, entry, times) {
-  const text = `${getEntryName(locale, entry.name)} ${formatEntryTime(locale, entry)}`;
-  const note = formatEntryNote(locale, entry, times);
-  return note ? `${text} (${note})` : text;
-}
+export const listEntryTexts = (locale, times) =>
+  times.entries.map((entry) => {
+    const text = `${getEntryName(locale, entry.name)} ${formatEntryTime(locale, entry)}`;
+    const note = formatEntryNote(locale, entry, times);
+    return note ? `${text} (${note})` : text;
+  });
 
 /** Names the location, the school and each UTC offset in `timesByDay`. */
 export function formatTimesSource(locale, location, timesByDay) {
@@ -44,18 +45,20 @@ function formatDocument(locale, { titleLines, bodyLines, timesByDay, location, a
 export const formatDayShareText = (locale, { times, location, adjustments }) =>
   formatDocument(locale, {
     titleLines: [locale.formatLongDay(times.day), locale.formatSecondaryDates(times.day)],
-    bodyLines: times.entries.map((entry) => formatEntry(locale, entry, times)),
+    bodyLines: listEntryTexts(locale, times),
     timesByDay: [times],
     location,
     adjustments,
   });
 
-/** Formats one day of a timetable in `basis` as a single line. */
+export function formatTimetableDate(locale, day, basis) {
+  const otherDate = locale.formatShortDay(day, locale.getOtherBasis(basis));
+  return `${locale.getWeekdayName(day)} ${locale.formatShortDay(day, basis)} (${otherDate})`;
+}
+
 export function formatTimetableLine(locale, times, basis) {
-  const otherBasis = locale.bases.find((candidate) => candidate !== basis);
-  const date = `${locale.getWeekdayName(times.day)} ${locale.formatShortDay(times.day, basis)}`;
-  const entries = times.entries.map((entry) => formatEntry(locale, entry, times));
-  return `${date} (${locale.formatShortDay(times.day, otherBasis)}): ${locale.joinList(entries)}`;
+  const entriesText = locale.joinList(listEntryTexts(locale, times));
+  return `${formatTimetableDate(locale, times.day, basis)}: ${entriesText}`;
 }
 
 export function formatMonthShareText(locale, { basis, timesByDay, location, adjustments }) {

@@ -1,20 +1,26 @@
 import { RAMADAN } from '../constants/calendars';
-import { FIRST_DAY, fromDay, LAST_DAY, monthSpan, nearestBrowsable, weekdayOf } from './calendar';
+import {
+  FIRST_DAY,
+  fromDay,
+  isBrowsable,
+  LAST_DAY,
+  monthSpan,
+  nearestBrowsable,
+  weekdayOf,
+} from './calendar';
 import { modulo, range } from './numbers';
 
-/** Returns the month of `calendar` that contains `day`, with its span and its range limits. */
+/** Returns the month of `calendar` that contains `day`. */
 export function getMonthContaining(calendar, day, corrections) {
   const { year, month } = fromDay(calendar, day, corrections);
   const { firstDay, lastDay } = monthSpan(calendar, { year, month }, corrections);
-  return {
-    calendar,
-    year,
-    month,
-    firstDay,
-    lastDay,
-    hasPrevious: firstDay > FIRST_DAY,
-    hasNext: lastDay < LAST_DAY,
-  };
+  return { calendar, year, month, firstDay, lastDay };
+}
+
+/** Returns the day before (`step` -1) or after (`step` 1) a month; null if it is not browsable. */
+export function getAdjacentDay({ firstDay, lastDay }, step) {
+  const day = step < 0 ? firstDay - 1 : lastDay + 1;
+  return isBrowsable(day) ? day : null;
 }
 
 /** Splits a month into rows of seven days; positions outside the month are null. */

@@ -1,0 +1,41 @@
+import { useGpsLocationRequest } from '../../hooks/useGpsLocation';
+import { useLocale } from '../../hooks/useLocale';
+import { useActiveLocation } from '../../hooks/useLocation';
+import { formatLocationName } from '../../locales/locationText';
+import { AppText, Button, Columns, Notice } from '../common';
+import { GpsProblemNotice } from './GpsProblemNotice';
+
+/** The "Use GPS" button with its progress and failures. `secondaryButton` is shown beside it. */
+export function UseGpsControl({ onLocation, secondaryButton }) {
+  const locale = useLocale();
+  const { getText } = locale;
+  const locationName = formatLocationName(locale, useActiveLocation());
+  const { isSearching, problem, startRequest, acceptApproximate } =
+    useGpsLocationRequest(onLocation);
+  return (
+    <>
+      <Columns>
+        <Button
+          title={getText('gps.use')}
+          icon="crosshair"
+          variant="solid"
+          disabled={isSearching}
+          onPress={startRequest}
+          testID="use-gps"
+        />
+        {secondaryButton}
+      </Columns>
+      {isSearching && <Notice message={getText('gps.searching')} isAlert />}
+      <GpsProblemNotice problem={problem} onRetry={startRequest}>
+        <AppText variant="label">{getText('gps.locationKept', { location: locationName })}</AppText>
+        {problem === 'approximate' && (
+          <Button
+            title={getText('gps.useApproximate')}
+            onPress={acceptApproximate}
+            testID="gps-accept-approximate"
+          />
+        )}
+      </GpsProblemNotice>
+    </>
+  );
+}
