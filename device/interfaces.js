@@ -64,7 +64,7 @@
 
 /**
  * @typedef {'granted' | 'undetermined' | 'denied'} NotificationPermission
- * @typedef {{ occasionId?: string, day: number }} NotificationData
+ * @typedef {{ occasionId?: string, day?: number }} NotificationData empty for a prayer alert
  *
  * @typedef {object} NotificationRequest
  * @property {string} id scheduling an existing id replaces that request

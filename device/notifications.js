@@ -57,7 +57,7 @@ export const notifications = {
   addTapListener(listener) {
     function handleResponse(response) {
       Notifications.clearLastNotificationResponse();
-      listener(response.notification.request.content.data);
+      listener(response.notification.request.content.data ?? {});
     }
 
     const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);

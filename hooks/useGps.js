@@ -11,7 +11,7 @@ export function useGps(isEnabled = true) {
   const { gps } = useDevice();
   const isWatching = useIsScreenActive() && isEnabled;
   const [state, setState] = useState(INITIAL_GPS_STATE);
-  const [requestCount, setRequestCount] = useState(0);
+  const [restartCount, setRestartCount] = useState(0);
 
   useEffect(() => {
     if (!isWatching) return undefined;
@@ -20,13 +20,15 @@ export function useGps(isEnabled = true) {
       stopGpsWatch();
       setState(INITIAL_GPS_STATE);
     };
-  }, [gps, isWatching, requestCount]);
+  }, [gps, isWatching, restartCount]);
 
-  const requestAccess = useCallback(async () => {
-    // The restarted watch reads and reports the outcome, including a failed request.
-    await gps.requestAccess().catch(() => {});
-    setRequestCount((count) => count + 1);
-  }, [gps]);
+  const restartWatch = useCallback(() => setRestartCount((count) => count + 1), []);
 
-  return { ...state, requestAccess };
+  // The restarted watch reads and reports the outcome, including that of a failed request.
+  const requestAccess = useCallback(
+    () => gps.requestAccess().then(restartWatch, restartWatch),
+    [gps, restartWatch],
+  );
+
+  return { ...state, requestAccess, restartWatch };
 }

@@ -24,7 +24,7 @@ function createAlertContent(locale, { entry, leadMinutes, isLastAlert }, locatio
   return {
     title: leadMinutes > 0 ? `${name} ${locale.formatRelativeMinutes(leadMinutes)}` : name,
     body: isLastAlert ? `${body}\n${locale.getText('notifications.lastAlert')}` : body,
-    data: { day: entry.day },
+    data: {},
   };
 }
 

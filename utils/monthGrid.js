@@ -43,9 +43,11 @@ export function getAnchorDay({ firstDay, lastDay }, selectedDay) {
 export const listBrowsableDays = ({ firstDay, lastDay }) =>
   range(Math.max(firstDay, FIRST_DAY), Math.min(lastDay, LAST_DAY));
 
-/** Returns the first day of the Ramadan that contains or follows `day`. */
+/** Returns the first day of the Ramadan that contains or follows `day`, or of the last in range. */
 export function findRamadanStart(day, lunarVariant, corrections) {
-  const date = fromDay(lunarVariant, day, corrections);
-  const year = date.month > RAMADAN ? date.year + 1 : date.year;
-  return monthSpan(lunarVariant, { year, month: RAMADAN }, corrections).firstDay;
+  const getStart = (year) =>
+    monthSpan(lunarVariant, { year, month: RAMADAN }, corrections).firstDay;
+  const { year, month } = fromDay(lunarVariant, day, corrections);
+  const isNextYear = month > RAMADAN && isBrowsable(getStart(year + 1));
+  return getStart(isNextYear ? year + 1 : year);
 }

@@ -5,13 +5,13 @@ import { createStylesHook } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 
 /** A message with optional action buttons as children. With `isAlert`, it is announced. */
-export function Notice({ title, message, isAlert = false, testID, children }) {
+export function Notice({ title, message, isAlert = false, isCompact = false, testID, children }) {
   const styles = useStyles();
   useAnnouncement(isAlert ? (title ?? message) : null);
   return (
     <View style={styles.notice} role={isAlert ? 'alert' : undefined} testID={testID}>
       {title && <AppText isBold>{title}</AppText>}
-      <AppText variant="label">{message}</AppText>
+      <AppText variant={isCompact ? 'compact' : 'label'}>{message}</AppText>
       {children}
     </View>
   );

@@ -4,6 +4,9 @@ import { SPACING } from '../../constants/themes';
 import { createStylesHook } from '../../hooks/useTheme';
 import { Header } from './Header';
 
+/** Rows are keyed by index, so that new data updates them instead of remounting them. */
+const getIndexKey = (_item, index) => String(index);
+
 /**
  * A header, scrolling content and an optional fixed `footer`. Other props go to the Header.
  * With `listProps`, the content is a FlatList and `children` form its header.
@@ -24,7 +27,13 @@ export function Screen({ footer, listProps, testID, children, ...headerProps }) 
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Header {...headerProps} />
         {listProps ? (
-          <FlatList {...scrollProps} ListHeaderComponent={content} {...listProps} />
+          <FlatList
+            {...scrollProps}
+            keyExtractor={getIndexKey}
+            ListHeaderComponent={content}
+            ListFooterComponentStyle={[styles.stack, styles.listFooter]}
+            {...listProps}
+          />
         ) : (
           <ScrollView {...scrollProps}>{content}</ScrollView>
         )}
@@ -42,6 +51,7 @@ const useStyles = createStylesHook(({ colors, isNarrow }) => {
     fill: { flex: 1 },
     content: { paddingHorizontal: gutter, paddingVertical: SPACING.md },
     stack: { gap: SPACING.md },
+    listFooter: { marginTop: SPACING.md },
     listHeader: { marginBottom: SPACING.sm },
     footer: { paddingHorizontal: gutter, paddingVertical: SPACING.sm, gap: SPACING.sm },
   };

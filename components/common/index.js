@@ -21,6 +21,7 @@ export * from './RadioGroup';
 export * from './Screen';
 export * from './SectionTitle';
 export * from './Select';
+export * from './ShareButton';
 export * from './Sheet';
 export * from './Stepper';
 export * from './SwitchRow';

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/themes';
 import { useLocale } from '../../hooks/useLocale';
-import { useLocationActions } from '../../hooks/useLocation';
 import { useSettings } from '../../hooks/useSettings';
 import {
   formatCoordinates,
@@ -13,10 +12,9 @@ import { getCompassGeometry } from '../../utils/compassGeometry';
 import { AppText, Button, Card } from '../common';
 import { UseGpsControl } from '../location/UseGpsControl';
 
-function NoQiblaCard({ reason, hasFix }) {
+function NoQiblaCard({ reason, hasFix, gpsRequest }) {
   const navigation = useNavigation();
   const { getText } = useLocale();
-  const { selectLocation } = useLocationActions();
   const chooseCityButton = (
     <Button
       title={getText('location.choose')}
@@ -28,7 +26,7 @@ function NoQiblaCard({ reason, hasFix }) {
   return (
     <Card testID="no-qibla">
       <AppText>{getText(reason ? `compass.noQibla.${reason}` : 'compass.needsLocation')}</AppText>
-      {!hasFix && <UseGpsControl onLocation={selectLocation} secondaryButton={chooseCityButton} />}
+      {!hasFix && <UseGpsControl request={gpsRequest} secondaryButton={chooseCityButton} />}
     </Card>
   );
 }
@@ -49,12 +47,14 @@ function ChosenLocationBearing({ location, northRef, now }) {
 }
 
 /** `geometry` is for `fix` if that is not null, and otherwise for the chosen location. */
-export function QiblaCard({ geometry, fix, now }) {
+export function QiblaCard({ geometry, fix, now, gpsRequest }) {
   const locale = useLocale();
   const { getText } = locale;
   const { location } = useSettings();
   const { qibla, northRef, noQiblaReason } = geometry;
-  if (qibla === null) return <NoQiblaCard reason={noQiblaReason} hasFix={fix !== null} />;
+  if (qibla === null) {
+    return <NoQiblaCard reason={noQiblaReason} hasFix={fix !== null} gpsRequest={gpsRequest} />;
+  }
 
   const locationName = fix ? getText('compass.livePosition') : formatLocationName(locale, location);
   const sourceText = fix ? formatCoordinates(locale, fix) : formatGpsQuality(locale, location, now);

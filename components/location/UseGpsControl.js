@@ -1,17 +1,15 @@
-import { useGpsLocationRequest } from '../../hooks/useGpsLocation';
 import { useLocale } from '../../hooks/useLocale';
 import { useActiveLocation } from '../../hooks/useLocation';
 import { formatLocationName } from '../../locales/locationText';
 import { AppText, Button, Columns, Notice } from '../common';
 import { GpsProblemNotice } from './GpsProblemNotice';
 
-/** The "Use GPS" button with its progress and failures. `secondaryButton` is shown beside it. */
-export function UseGpsControl({ onLocation, secondaryButton }) {
+/** The "Use GPS" button with the progress and failures of a `useGpsLocationRequest`. */
+export function UseGpsControl({ request, secondaryButton }) {
   const locale = useLocale();
   const { getText } = locale;
   const locationName = formatLocationName(locale, useActiveLocation());
-  const { isSearching, problem, startRequest, acceptApproximate } =
-    useGpsLocationRequest(onLocation);
+  const { isSearching, problem, startRequest, acceptApproximate } = request;
   return (
     <>
       <Columns>

@@ -24,6 +24,9 @@ export function getLocalTimes(query, day) {
   return { day, school: query.school, offset, entries };
 }
 
-/** Returns the six entry names that printed timetables list for `school`. */
-export const getTimetableEntryNames = (school) =>
-  SCHOOLS[school].isShia ? SHIA_TIMETABLE_NAMES : SUNNI_TIMETABLE_NAMES;
+/** Like `getLocalTimes`, with only the six entries that the school's timetables list. */
+export function getTimetableTimes(query, day) {
+  const names = SCHOOLS[query.school].isShia ? SHIA_TIMETABLE_NAMES : SUNNI_TIMETABLE_NAMES;
+  const times = getLocalTimes(query, day);
+  return { ...times, entries: times.entries.filter(({ name }) => names.includes(name)) };
+}

@@ -1,0 +1,65 @@
+import { Vazirmatn_400Regular } from '@expo-google-fonts/vazirmatn/400Regular';
+import { Vazirmatn_700Bold } from '@expo-google-fonts/vazirmatn/700Bold';
+import Feather from '@expo/vector-icons/Feather';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DirectionView, ErrorBanner } from './components/common';
+import { AppProviders } from './hooks/AppProviders';
+import { useGpsLocationRefresh } from './hooks/useGpsLocation';
+import { useTheme } from './hooks/useTheme';
+import { AppNavigator } from './navigation/AppNavigator';
+import { loadSettings } from './storage/settings';
+
+const FONTS = { Vazirmatn_400Regular, Vazirmatn_700Bold, ...Feather.font };
+
+SplashScreen.preventAutoHideAsync();
+
+function AppLayout({ children }) {
+  const { isDark } = useTheme();
+  useGpsLocationRefresh();
+
+  useEffect(() => {
+    SplashScreen.hide();
+  }, []);
+
+  return (
+    <DirectionView style={styles.fill}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {children}
+      <ErrorBanner />
+    </DirectionView>
+  );
+}
+
+/** @param {{ device: import('./device/interfaces').Device }} props */
+export function App({ device }) {
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const [initialSettings, setInitialSettings] = useState(null);
+
+  useEffect(() => {
+    loadSettings(device.store).then(setInitialSettings);
+  }, [device]);
+
+  const isReady = initialSettings !== null && (areFontsLoaded || fontError !== null);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        {isReady && (
+          <AppProviders device={device} initialSettings={initialSettings}>
+            <AppLayout>
+              <AppNavigator />
+            </AppLayout>
+          </AppProviders>
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
