@@ -1,0 +1,9 @@
+const { name, slug, version } = require('../app.config');
+
+module.exports = {
+  name,
+  slug,
+  version,
+  platforms: ['web'],
+  web: { favicon: '../assets/images/logo.png' },
+};
