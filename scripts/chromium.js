@@ -2,6 +2,12 @@ const which = require('which');
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const PHONE_CONTEXT_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  timezoneId: 'Asia/Tehran',
+};
+
 /** Returns Playwright launch options for the Chromium in CHROMIUM_PATH or on PATH. */
 function getLaunchOptions() {
   const executablePath =
@@ -15,4 +21,4 @@ function getLaunchOptions() {
   return { executablePath };
 }
 
-module.exports = { getLaunchOptions };
+module.exports = { getLaunchOptions, PHONE_CONTEXT_OPTIONS };
