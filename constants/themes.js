@@ -78,6 +78,6 @@ export const TEXT_VARIANTS = {
   gridSecondary: { fontSize: 12, maxScale: 1.6 },
   compact: { fontSize: 14, maxScale: 1.3 },
   tableHeader: { fontSize: 12, maxScale: 1 },
-  dialCardinal: { fontSize: 18, maxScale: 1 },
+  dialCardinal: { fontSize: 16, maxScale: 1 },
   dialLabel: { fontSize: 12, maxScale: 1 },
 };

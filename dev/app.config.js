@@ -5,5 +5,5 @@ module.exports = {
   slug,
   version,
   platforms: ['web'],
-  web: { favicon: '../assets/images/logo.png' },
+  web: { favicon: require.resolve('../assets/images/logo.png') },
 };

@@ -60,7 +60,7 @@ export function SettingsScreen() {
   const location = useActiveLocation();
 
   const formatCount = (scope, count) =>
-    count === 0 ? getText('common.off') : getText(`${scope}.enabledCount`, { count });
+    count === 0 ? getText('common.none') : getText(`${scope}.enabledCount`, { count });
 
   return (
     <Screen title={getText('settings.title')} testID="settings-screen">

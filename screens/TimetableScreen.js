@@ -53,6 +53,7 @@ export function TimetableScreen({ route }) {
     () => listBrowsableDays(month).map((day) => getTimetableTimes(query, day)),
     [month, query],
   );
+  const lunarStatus = locale.formatLunarStatus(anchorDay, basis);
   const entryNames = timesByDay[0].entries.map(({ name }) => name);
 
   const renderItem = ({ item }) =>
@@ -83,12 +84,14 @@ export function TimetableScreen({ route }) {
           <AppText variant="title" isBold isCentered testID="timetable-title">
             {locale.formatMonth(basis, month)}
           </AppText>
+          {lunarStatus && (
+            <AppText variant="caption" isCentered testID="timetable-status">
+              {lunarStatus}
+            </AppText>
+          )}
         </MonthStepper>
         <AppText variant="caption" color="secondary" isCentered testID="timetable-source">
-          {locale.joinList([
-            formatTimesSource(locale, location, timesByDay),
-            locale.formatLunarStatus(anchorDay, basis),
-          ])}
+          {formatTimesSource(locale, location, timesByDay)}
         </AppText>
       </Card>
     </Screen>

@@ -25,7 +25,7 @@ export function Button({ title, icon, variant = 'outline', style, ...props }) {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, isNarrow }) => ({
   base: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
@@ -40,5 +40,9 @@ const useStyles = createStylesHook(({ colors }) => ({
   outline: { borderColor: colors.secondary },
   solid: { borderColor: colors.accent, backgroundColor: colors.accent },
   danger: { borderColor: colors.error },
-  pill: { borderColor: colors.secondary, borderRadius: RADIUS.pill, paddingHorizontal: SPACING.md },
+  pill: {
+    borderColor: colors.secondary,
+    borderRadius: RADIUS.pill,
+    paddingHorizontal: isNarrow ? SPACING.md : SPACING.lg,
+  },
 }));

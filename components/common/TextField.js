@@ -9,7 +9,3 @@ export function TextField({ label, error, isNumeric = false, ...props }) {
     </Field>
   );
 }
-
-export function SearchField(props) {
-  return <TextField enterKeyHint="search" autoCorrect={false} autoCapitalize="none" {...props} />;
-}

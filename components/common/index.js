@@ -19,6 +19,7 @@ export * from './ListRow';
 export * from './Notice';
 export * from './RadioGroup';
 export * from './Screen';
+export * from './SearchField';
 export * from './SectionTitle';
 export * from './Select';
 export * from './ShareButton';

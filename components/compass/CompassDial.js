@@ -16,7 +16,8 @@ const MAX_DIAL_SIZE = 330;
 // withTiming skips the animation when the system's reduced-motion setting is on.
 const ROTATION_TIMING = { duration: 200, easing: Easing.out(Easing.quad) };
 
-function useRotationStyle(heading, headingOffset) {
+/** Returns a shared value that holds the dial's rotation in degrees. */
+function useDialRotation(heading, headingOffset) {
   const rotation = useSharedValue(0);
 
   useEffect(() => {
@@ -32,21 +33,24 @@ function useRotationStyle(heading, headingOffset) {
     return heading.addListener(rotateDial);
   }, [heading, headingOffset, rotation]);
 
-  return useAnimatedStyle(() => ({ transform: [{ rotate: `${rotation.get()}deg` }] }));
+  return rotation;
 }
 
 /** `heading` is an observable, so a new value rotates the dial without a render. */
 export const CompassDial = memo(function CompassDial({ heading, headingOffset, ...faceProps }) {
   const styles = useStyles();
   const size = Math.min(useWindowDimensions().width - 2 * SPACING.md, MAX_DIAL_SIZE);
-  const rotationStyle = useRotationStyle(heading, headingOffset);
+  const rotation = useDialRotation(heading, headingOffset);
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${rotation.get()}deg` }],
+  }));
   return (
     // Hidden from screen readers: CompassReadout gives the same information in words.
     <View style={[styles.container, { direction: 'ltr' }]} dir="ltr" aria-hidden>
       <View style={styles.headingPointer} />
       <Animated.View style={[{ width: size, height: size }, rotationStyle]} testID="compass-dial">
         <DialFace {...faceProps} />
-        <DialLabels dialSize={size} />
+        <DialLabels rotation={rotation} />
       </Animated.View>
     </View>
   );

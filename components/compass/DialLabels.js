@@ -1,38 +1,52 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useLocale } from '../../hooks/useLocale';
 import { range } from '../../utils/numbers';
 import { AppText } from '../common';
-import { DIAL_EXTENT } from './dialGeometry';
+import { DIAL_EXTENT, getDialPoint } from './dialGeometry';
 
-const LABEL_RADIUS = 118;
-const LABEL_BEARINGS = range(0, 11).map((index) => index * 30);
+const LABEL_RADIUS = 113;
+const LABEL_BOX_SIZE = 56;
 
-/** Text views, not SVG text, because Android's SVG renderer does not join Persian letters. */
-export const DialLabels = memo(function DialLabels({ dialSize }) {
+const convertToPercent = (coordinate) => `${50 + (50 * coordinate) / DIAL_EXTENT}%`;
+
+const LABELS = range(0, 11).map((index) => {
+  const bearing = index * 30;
+  const { x, y } = getDialPoint(bearing, LABEL_RADIUS);
+  const position = { left: convertToPercent(x), top: convertToPercent(y) };
+  return { bearing, position, isCardinal: bearing % 90 === 0 };
+});
+
+/**
+ * Labels that counter the dial's `rotation` to stay upright. They are Text views because
+ * Android's SVG renderer does not join Persian letters.
+ */
+export const DialLabels = memo(function DialLabels({ rotation }) {
   const { names, localizeDigits } = useLocale();
-  const translateY = (-LABEL_RADIUS / DIAL_EXTENT) * (dialSize / 2);
-  return (
-    <View style={styles.overlay}>
-      {LABEL_BEARINGS.map((bearing) => {
-        const isCardinal = bearing % 90 === 0;
-        return (
-          <AppText
-            key={bearing}
-            variant={isCardinal ? 'dialCardinal' : 'dialLabel'}
-            color={bearing === 0 ? 'northNeedle' : 'dialText'}
-            isBold={isCardinal}
-            style={[styles.label, { transform: [{ rotate: `${bearing}deg` }, { translateY }] }]}
-          >
-            {isCardinal ? names.cardinals[bearing / 90] : localizeDigits(bearing)}
-          </AppText>
-        );
-      })}
-    </View>
-  );
+  const uprightStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${-rotation.get()}deg` }],
+  }));
+  return LABELS.map(({ bearing, position, isCardinal }) => (
+    <Animated.View key={bearing} style={[styles.label, position, uprightStyle]}>
+      <AppText
+        variant={isCardinal ? 'dialCardinal' : 'dialLabel'}
+        color={bearing === 0 ? 'northNeedle' : 'dialText'}
+        isBold={isCardinal}
+      >
+        {isCardinal ? names.cardinals[bearing / 90] : localizeDigits(bearing)}
+      </AppText>
+    </Animated.View>
+  ));
 });
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  label: { position: 'absolute' },
+  label: {
+    position: 'absolute',
+    width: LABEL_BOX_SIZE,
+    height: LABEL_BOX_SIZE,
+    margin: -LABEL_BOX_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });
