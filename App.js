@@ -27,7 +27,7 @@ function AppLayout({ children }) {
   }, []);
 
   return (
-    <DirectionView style={styles.fill}>
+    <DirectionView style={styles.fill} testID="app-layout">
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {children}
       <ErrorBanner />

@@ -60,7 +60,7 @@ export const FONT_FAMILY = { regular: 'Vazirmatn_400Regular', bold: 'Vazirmatn_7
 export const LINE_HEIGHT_RATIO = 1.55;
 
 export const MAX_FONT_SCALE = 2;
-/** Above this font scale, side-by-side layouts stack vertically. */
+/** Above this font scale, or above 1 on a narrow screen, side-by-side layouts stack vertically. */
 export const LARGE_FONT_SCALE = 1.15;
 
 /** `maxScale` caps the system font scale for text that is already large or has a fixed width. */
@@ -77,7 +77,6 @@ export const TEXT_VARIANTS = {
   gridPrimary: { fontSize: 18, maxScale: 1.6 },
   gridSecondary: { fontSize: 12, maxScale: 1.6 },
   compact: { fontSize: 14, maxScale: 1.3 },
-  tableHeader: { fontSize: 12, maxScale: 1 },
+  fixedCaption: { fontSize: 12, maxScale: 1 },
   dialCardinal: { fontSize: 16, maxScale: 1 },
-  dialLabel: { fontSize: 12, maxScale: 1 },
 };

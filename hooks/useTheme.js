@@ -22,7 +22,7 @@ export function ThemeProvider({ children }) {
       colors: PALETTES[palette],
       isDark: palette === 'dark',
       fontScale: Math.min(systemFontScale, MAX_FONT_SCALE),
-      isLargeText: systemFontScale > LARGE_FONT_SCALE,
+      isLargeText: systemFontScale > (isNarrow ? 1 : LARGE_FONT_SCALE),
       isNarrow,
     }),
     [palette, systemFontScale, isNarrow],

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/themes';
 import { useLocale } from '../../hooks/useLocale';
-import { createStylesHook } from '../../hooks/useTheme';
+import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { AppText, Icon, Touchable } from '../common';
 
 const TILES = [
@@ -18,6 +18,7 @@ export const FeatureTiles = memo(function FeatureTiles() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { getText } = useLocale();
+  const { isLargeText } = useTheme();
   return (
     <View style={styles.row}>
       {TILES.map(({ key, route, icon, testID }) => (
@@ -28,7 +29,7 @@ export const FeatureTiles = memo(function FeatureTiles() {
           testID={testID}
         >
           <Icon name={icon} size={22} />
-          <AppText variant="caption" isCentered>
+          <AppText variant={isLargeText ? 'caption' : 'fixedCaption'} isCentered>
             {getText(`month.tiles.${key}`)}
           </AppText>
         </Touchable>
@@ -37,15 +38,15 @@ export const FeatureTiles = memo(function FeatureTiles() {
   );
 });
 
-const useStyles = createStylesHook(({ colors, fontScale, isNarrow }) => ({
+const useStyles = createStylesHook(({ colors, isLargeText, isNarrow }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: isNarrow ? 2 : SPACING.xs },
   tile: {
     flexGrow: 1,
-    flexBasis: fontScale > 1 || isNarrow ? 'auto' : 0,
+    flexBasis: isLargeText || isNarrow ? 'auto' : 0,
     alignItems: 'center',
     gap: 2,
     paddingVertical: SPACING.sm,
-    paddingHorizontal: fontScale > 1 ? SPACING.xs : 0,
+    paddingHorizontal: isLargeText ? SPACING.lg : 0,
     borderRadius: RADIUS.row,
     borderWidth: 1,
     borderColor: colors.line,

@@ -21,7 +21,7 @@ function formatSecondaryMonths(locale, basis, month, lunarVariant) {
 export function MonthHeading({ month, onChangeMonth, onPressToday }) {
   const locale = useLocale();
   const { lunarVariant } = useSettings();
-  const { isLargeText } = useTheme();
+  const { isLargeText, isNarrow } = useTheme();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function handlePick(day) {
@@ -47,10 +47,10 @@ export function MonthHeading({ month, onChangeMonth, onPressToday }) {
             style={[styles.row, styles.titleButton]}
             onPress={() => setIsPickerOpen(true)}
           >
-            <AppText variant="title" isBold testID="month-title">
+            <AppText variant={isNarrow ? 'subtitle' : 'title'} isBold testID="month-title">
               {locale.formatMonth(month.calendar, month)}
             </AppText>
-            <Icon name="chevron-down" size={16} color="secondary" />
+            {!isNarrow && <Icon name="chevron-down" size={16} color="secondary" />}
           </Touchable>
           {!isLargeText && todayButton}
         </View>

@@ -3,12 +3,14 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsScreenActive } from '../../hooks/useAppState';
 import { useLocale } from '../../hooks/useLocale';
 import { useQiblaGuidance } from '../../hooks/useQiblaGuidance';
+import { useTheme } from '../../hooks/useTheme';
 import { formatCompassReadout } from '../../locales/compassText';
 import { AppText } from '../common';
 
 const ANNOUNCEMENT_DEBOUNCE_MS = 600;
 
 export function CompassReadout({ heading, status, geometry }) {
+  const { isNarrow } = useTheme();
   const guidance = useQiblaGuidance(heading, geometry, status === 'valid');
   const { title, subtitle, spokenText } = formatCompassReadout(useLocale(), {
     ...guidance,
@@ -19,7 +21,7 @@ export function CompassReadout({ heading, status, geometry }) {
 
   return (
     <View accessible role="group" aria-label={spokenText} testID="compass-readout">
-      <AppText variant="heading" isBold isCentered testID="compass-title">
+      <AppText variant={isNarrow ? 'title' : 'heading'} isBold isCentered testID="compass-title">
         {title}
       </AppText>
       <AppText variant="label" color="secondary" isCentered testID="compass-subtitle">

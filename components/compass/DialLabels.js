@@ -30,7 +30,7 @@ export const DialLabels = memo(function DialLabels({ rotation }) {
   return LABELS.map(({ bearing, position, isCardinal }) => (
     <Animated.View key={bearing} style={[styles.label, position, uprightStyle]}>
       <AppText
-        variant={isCardinal ? 'dialCardinal' : 'dialLabel'}
+        variant={isCardinal ? 'dialCardinal' : 'fixedCaption'}
         color={bearing === 0 ? 'northNeedle' : 'dialText'}
         isBold={isCardinal}
       >

@@ -8,7 +8,7 @@ import { formatTimetableDate, formatTimetableLine, listEntryTexts } from '../../
 import { weekdayOf } from '../../utils/calendar';
 import { AppText } from '../common';
 
-export function TimetableHeader({ entryNames }) {
+export function TimefixedCaption({ entryNames }) {
   const styles = useStyles();
   const { getText } = useLocale();
   if (useTheme().isLargeText) return null;
@@ -19,7 +19,7 @@ export function TimetableHeader({ entryNames }) {
       {entryNames.map((name) => (
         <AppText
           key={name}
-          variant="tableHeader"
+          variant="fixedCaption"
           color="secondary"
           isCentered
           style={styles.timeColumn}
@@ -68,10 +68,10 @@ export const TimetableRow = memo(function TimetableRow({ times, basis, isToday }
   return (
     <View style={[backgroundStyle, styles.row]} {...containerProps}>
       <View style={styles.dateColumn}>
-        <AppText variant="tableHeader" color={color} isBold>
+        <AppText variant="fixedCaption" color={color} isBold>
           {`${locale.localizeDigits(dayOfMonth)} ${locale.names.shortWeekdays[weekdayOf(day)]}`}
         </AppText>
-        <AppText variant="tableHeader" color={isToday ? 'onNext' : 'secondary'}>
+        <AppText variant="fixedCaption" color={isToday ? 'onNext' : 'secondary'}>
           {locale.formatShortDay(day, locale.getOtherBasis(basis))}
         </AppText>
       </View>

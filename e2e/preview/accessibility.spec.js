@@ -10,8 +10,12 @@ const APPEARANCES = [
   { mode: 'fa', palette: 'dark' },
   { mode: 'en', palette: 'light' },
 ];
-/** 1.15 is the largest scale that keeps the side-by-side layouts. */
-const FONT_SCALES = [1.15, 2];
+/** The first two are the tightest cases of the side-by-side layouts, the third of the stacked. */
+const DISPLAYS = [
+  { width: 320, fontScale: 1 },
+  { width: 360, fontScale: 1.15 },
+  { width: 320, fontScale: 2 },
+];
 
 for (const appearance of APPEARANCES) {
   test.describe(`${appearance.mode}, ${appearance.palette}`, () => {
@@ -22,9 +26,9 @@ for (const appearance of APPEARANCES) {
         expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
       });
 
-      for (const fontScale of FONT_SCALES) {
-        test(`${name} fits 320x568 at font scale ${fontScale}`, async ({ page }) => {
-          await page.setViewportSize({ width: 320, height: 568 });
+      for (const { width, fontScale } of DISPLAYS) {
+        test(`${name} fits ${width}x568 at font scale ${fontScale}`, async ({ page }) => {
+          await page.setViewportSize({ width, height: 568 });
           await openCatalogScreen(page, name, { ...appearance, fontScale });
           expect(await page.evaluate(findLayoutFaults)).toEqual([]);
         });

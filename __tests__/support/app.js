@@ -1,0 +1,69 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+import { createTestDevice } from './testDevice';
+
+/** 16:44 in Tehran on Thursday 17 Dey 1405. */
+const DEFAULT_TIME = '2027-01-07T13:14:00Z';
+const BIDI_ISOLATES = /[\u2066-\u2069]/g;
+
+export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+export async function renderApp(device, time = DEFAULT_TIME) {
+  jest.useFakeTimers({ now: new Date(time) });
+  render(<App device={device} />);
+  await advanceTime(0);
+  await advanceTime(0);
+}
+
+/** Starts the app in English unless `settings.mode` says otherwise, and returns its Device. */
+export async function launchApp({ time, settings, ...options } = {}) {
+  const device = createTestDevice({ settings: { mode: 'en', ...settings }, ...options });
+  await renderApp(device, time);
+  return device;
+}
+
+export async function restartApp(device) {
+  screen.unmount();
+  await renderApp(device, Date.now());
+}
+
+/** Sends the app to the background, sets the clock to `time` and returns it to the foreground. */
+export async function resumeAppAt(device, time) {
+  await act(async () => device.appState.setForeground(false));
+  jest.setSystemTime(new Date(time));
+  await act(async () => device.appState.setForeground(true));
+  await advanceTime(0);
+}
+
+export async function tapInOrder(...testIds) {
+  for (const testId of testIds) {
+    fireEvent.press(screen.getByTestId(testId));
+    await advanceTime(0);
+  }
+}
+
+/** @param {Record<string, string>} textsByTestId */
+export async function fillFields(textsByTestId) {
+  for (const [testId, text] of Object.entries(textsByTestId)) {
+    fireEvent.changeText(screen.getByTestId(testId), text);
+  }
+  await advanceTime(0);
+}
+
+const collectText = (node) =>
+  typeof node === 'string' ? node : node.children.map(collectText).join('');
+
+export const readText = (testId, queryOptions) =>
+  collectText(screen.getByTestId(testId, queryOptions)).replace(BIDI_ISOLATES, '');
+
+export async function jumpToMonth(year, month) {
+  await tapInOrder('month-title');
+  await fillFields({ 'jump-year': String(year) });
+  await tapInOrder(`jump-month-${month}`);
+}
+
+/** Selects the first search result on the Location screen. */
+export async function pickCity(query) {
+  await fillFields({ 'city-search': query });
+  await tapInOrder('city-0');
+}
