@@ -1,4 +1,4 @@
-const PLAIN_MODULES = '{utils,storage,locales,constants,project}';
+const PLAIN_MODULES = '{utils,storage,locales,project}';
 
 const phoneProject = (platform) => ({
   displayName: platform,

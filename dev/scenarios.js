@@ -1,7 +1,7 @@
-/** Azadi Square, Tehran. */
+/** Ferdowsi Square, Tehran. */
 const STATIONARY_FIX = {
-  lat: 35.6997,
-  lon: 51.338,
+  lat: 35.7013,
+  lon: 51.4191,
   altitude: 1190,
   accuracyM: 5,
   speedMps: 0,

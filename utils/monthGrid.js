@@ -48,6 +48,6 @@ export function findRamadanStart(day, lunarVariant, corrections) {
   const getStart = (year) =>
     monthSpan(lunarVariant, { year, month: RAMADAN }, corrections).firstDay;
   const { year, month } = fromDay(lunarVariant, day, corrections);
-  const isNextYear = month > RAMADAN && isBrowsable(getStart(year + 1));
-  return getStart(isNextYear ? year + 1 : year);
+  const ramadanYear = month > RAMADAN ? year + 1 : year;
+  return getStart(isBrowsable(getStart(ramadanYear)) ? ramadanYear : ramadanYear - 1);
 }

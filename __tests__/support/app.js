@@ -1,10 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { App } from '../../App';
 import { createTestDevice } from './testDevice';
 
 /** 16:44 in Tehran on Thursday 17 Dey 1405. */
 const DEFAULT_TIME = '2027-01-07T13:14:00Z';
 const BIDI_ISOLATES = /[\u2066-\u2069]/g;
+
+// The preset's ImageLoader mock has an outdated signature, so getSize would throw.
+jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(300, 400));
 
 export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 

@@ -8,7 +8,7 @@ import { formatTimetableDate, formatTimetableLine, listEntryTexts } from '../../
 import { weekdayOf } from '../../utils/calendar';
 import { AppText } from '../common';
 
-export function TimefixedCaption({ entryNames }) {
+export function TimetableHeader({ entryNames }) {
   const styles = useStyles();
   const { getText } = useLocale();
   if (useTheme().isLargeText) return null;

@@ -1,6 +1,5 @@
-import { DAY } from '../../constants/time';
 import { wallClockAtOffset } from '../zones';
-import { listPrayerAlerts } from './prayerAlerts';
+import { listEnabledAlerts, listPrayerAlerts } from './prayerAlerts';
 import { listReminders } from './reminders';
 
 const NEAR_TERM_DAYS = 30;
@@ -22,7 +21,7 @@ export function planNotifications({ occasions, settings, now, getOffset, limit }
   const nearTerm = reminders.filter(({ triggerDay }) => triggerDay <= today + NEAR_TERM_DAYS);
   const longTerm = reminders.slice(nearTerm.length);
   const alerts = listPrayerAlerts(settings, now);
-  const reservedAlerts = alerts.filter(({ time }) => time <= now + RESERVED_ALERT_DAYS * DAY);
+  const reservedAlerts = alerts.slice(0, RESERVED_ALERT_DAYS * listEnabledAlerts(settings).length);
 
   const byPriority = [
     ...reservedAlerts,
