@@ -2,8 +2,13 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { notifications } from '../../device/notifications';
 
-// An automatic mock keeps the library's real export names and enums.
+// An automatic mock keeps the library's real export names and enums. To create it, Jest loads the
+// library, which on Android requires native modules that the preset does not define.
 jest.mock('expo-notifications');
+jest.mock('expo-modules-core', () => ({
+  ...jest.requireActual('expo-modules-core'),
+  requireNativeModule: () => ({ addListener() {}, removeListeners() {} }),
+}));
 
 const DATA = { occasionId: 'a', day: 20830 };
 

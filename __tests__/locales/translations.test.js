@@ -14,7 +14,8 @@ function describeKeys(node, keyPath = '') {
 }
 
 test('Persian and English have the same keys and placeholders', () => {
-  expect(describeKeys(fa)).toEqual(describeKeys(en));
+  // Persian divides the day into five periods instead of AM and PM.
+  expect(describeKeys(fa)).toEqual({ ...describeKeys(en), '.names.dayPeriods': 5 });
 });
 
 test('Persian strings contain no Arabic yeh or kaf', () => {

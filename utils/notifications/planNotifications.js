@@ -1,8 +1,6 @@
-import { wallClockAtOffset } from '../zones';
 import { listEnabledAlerts, listPrayerAlerts } from './prayerAlerts';
 import { listReminders } from './reminders';
 
-const NEAR_TERM_DAYS = 30;
 const RESERVED_ALERT_DAYS = 3;
 const RESERVED_LONG_TERM_SLOTS = 5;
 
@@ -16,10 +14,7 @@ const RESERVED_LONG_TERM_SLOTS = 5;
 export function planNotifications({ occasions, settings, now, getOffset, limit }) {
   if (!settings.notificationsEnabled) return [];
 
-  const today = wallClockAtOffset(getOffset(now), now).day;
-  const reminders = listReminders({ occasions, settings, now, today, getOffset, limit });
-  const nearTerm = reminders.filter(({ triggerDay }) => triggerDay <= today + NEAR_TERM_DAYS);
-  const longTerm = reminders.slice(nearTerm.length);
+  const { nearTerm, longTerm } = listReminders({ occasions, settings, now, getOffset, limit });
   const alerts = listPrayerAlerts(settings, now);
   const reservedAlerts = alerts.slice(0, RESERVED_ALERT_DAYS * listEnabledAlerts(settings).length);
 

@@ -1,9 +1,10 @@
 import { nearestBrowsable } from '../calendar';
 import { getReminderMinutes, occurrencesBetween } from '../occasions';
-import { instantOf } from '../zones';
+import { instantOf, wallClockAtOffset } from '../zones';
 
 /** One leap year plus the longest lead time, so every occasion has a pending reminder. */
 const HORIZON_DAYS = 366 + 7;
+const NEAR_TERM_DAYS = 30;
 
 function listOccasionReminders(occasion, today, { lunarVariant, corrections }) {
   const firstDay = nearestBrowsable(today);
@@ -23,13 +24,8 @@ function listOccasionReminders(occasion, today, { lunarVariant, corrections }) {
   );
 }
 
-/** Returns the first `limit` occasion reminders after `now`, in the device's time zone. */
-export function listReminders({ occasions, settings, now, today, getOffset, limit }) {
-  const candidates = occasions
-    .filter((occasion) => occasion.remind)
-    .flatMap((occasion) => listOccasionReminders(occasion, today, settings))
-    .sort((a, b) => a.triggerDay - b.triggerDay || a.minuteOfDay - b.minuteOfDay);
-
+/** Adds `time` to the first `limit` candidates after `now`; the rest need no zone lookup. */
+function takeUpcoming(candidates, { now, getOffset, limit }) {
   const reminders = [];
   for (const candidate of candidates) {
     if (reminders.length >= limit) break;
@@ -37,4 +33,21 @@ export function listReminders({ occasions, settings, now, today, getOffset, limi
     if (time > now) reminders.push({ ...candidate, time });
   }
   return reminders;
+}
+
+/** Returns the reminders due within 30 days and the later ones, each ascending and at most `limit`. */
+export function listReminders({ occasions, settings, now, getOffset, limit }) {
+  const today = wallClockAtOffset(getOffset(now), now).day;
+  const candidates = occasions
+    .filter((occasion) => occasion.remind)
+    .flatMap((occasion) => listOccasionReminders(occasion, today, settings))
+    .sort((a, b) => a.triggerDay - b.triggerDay || a.minuteOfDay - b.minuteOfDay);
+  const nearTermCandidates = candidates.filter(
+    ({ triggerDay }) => triggerDay <= today + NEAR_TERM_DAYS,
+  );
+  const longTermCandidates = candidates.slice(nearTermCandidates.length);
+  return {
+    nearTerm: takeUpcoming(nearTermCandidates, { now, getOffset, limit }),
+    longTerm: takeUpcoming(longTermCandidates, { now, getOffset, limit }),
+  };
 }
