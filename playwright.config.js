@@ -1,7 +1,7 @@
 const { defineConfig } = require('@playwright/test');
-const { getLaunchOptions, PHONE_CONTEXT_OPTIONS } = require('./scripts/chromium');
+const { createBrowserOptions, createStaticServer, getServerUrl } = require('./scripts/chromium');
 
-const PORT = 4173;
+const previewServer = createStaticServer('dev/dist', 4173);
 
 module.exports = defineConfig({
   testDir: 'e2e',
@@ -10,12 +10,8 @@ module.exports = defineConfig({
   timeout: 120000,
   expect: { timeout: 15000 },
   reporter: 'dot',
-  use: {
-    ...PHONE_CONTEXT_OPTIONS,
-    baseURL: `http://127.0.0.1:${PORT}`,
-    launchOptions: getLaunchOptions(),
-  },
-  webServer: { command: `sirv dev/dist --dev --quiet --host 127.0.0.1 --port ${PORT}`, port: PORT },
+  use: createBrowserOptions(getServerUrl(previewServer)),
+  webServer: previewServer,
   projects: [
     { name: 'preview', testMatch: 'preview/*.spec.js' },
     { name: 'bundles', testMatch: 'bundles.spec.js' },

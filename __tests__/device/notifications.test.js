@@ -2,12 +2,18 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { notifications } from '../../device/notifications';
 
-// An automatic mock keeps the library's real export names and enums. To create it, Jest loads the
-// library, which on Android requires native modules that the preset does not define.
-jest.mock('expo-notifications');
-jest.mock('expo-modules-core', () => ({
-  ...jest.requireActual('expo-modules-core'),
-  requireNativeModule: () => ({ addListener() {}, removeListeners() {} }),
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
 }));
 
 const DATA = { occasionId: 'a', day: 20830 };
