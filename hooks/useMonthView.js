@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { getAnchorDay, getMonthContaining } from '../utils/monthGrid';
+import { getAnchorDay, getMonthContaining } from '../utils/months';
 import { useToday } from './useClock';
 import { useLocale } from './useLocale';
 

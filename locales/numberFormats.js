@@ -1,12 +1,14 @@
-const PERSIAN_DIGITS = '۰۱۲۳۴۵۶۷۸۹';
+const PERSIAN_DIGITS = [...'۰۱۲۳۴۵۶۷۸۹'];
 const SEPARATORS = { fa: { decimal: '٫', group: '٬' }, en: { decimal: '.', group: ',' } };
 const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;
+
+const convertToPersianDigits = (value) =>
+  String(value).replace(/\d/g, (digit) => PERSIAN_DIGITS[digit]);
 
 export function createNumberFormats(mode) {
   const isPersian = mode === 'fa';
 
-  const localizeDigits = (value) =>
-    isPersian ? String(value).replace(/\d/g, (digit) => PERSIAN_DIGITS[digit]) : String(value);
+  const localizeDigits = isPersian ? convertToPersianDigits : String;
 
   /** Without bidi isolates, right-to-left text reorders the signs in "03:12*" and "−33.9°". */
   const isolateLtr = (text) => (isPersian ? `\u2066${text}\u2069` : text);

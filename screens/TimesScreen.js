@@ -16,7 +16,7 @@ import { useNextPrayer, usePrayerQuery } from '../hooks/usePrayerTimes';
 import { useSettings, useUpdateSettings } from '../hooks/useSettings';
 import { useTimesColumns } from '../hooks/useTimesColumns';
 import { nearestBrowsable } from '../utils/calendar';
-import { findRamadanStart } from '../utils/monthGrid';
+import { findRamadanStart } from '../utils/months';
 
 /** Route params, both optional: `day` (default today) and `comparisonLocation`. */
 export function TimesScreen({ navigation, route }) {

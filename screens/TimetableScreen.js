@@ -11,7 +11,7 @@ import { usePrayerQuery } from '../hooks/usePrayerTimes';
 import { useSettings } from '../hooks/useSettings';
 import { formatMonthShareText, formatTimesSource } from '../locales/shareText';
 import { calendarOfBasis } from '../utils/calendar';
-import { getMonthContaining, listBrowsableDays } from '../utils/monthGrid';
+import { getMonthContaining, listBrowsableDays } from '../utils/months';
 import { getTimetableTimes } from '../utils/prayer';
 
 const HEADER_ITEM = { day: 'header' };

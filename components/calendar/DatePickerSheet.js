@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useToday } from '../../hooks/useClock';
 import { useMonthEvents } from '../../hooks/useDayEvents';
 import { useLocale } from '../../hooks/useLocale';
-import { getMonthContaining } from '../../utils/monthGrid';
+import { getMonthContaining } from '../../utils/months';
 import { Button, DropdownButton, Sheet } from '../common';
 import { MonthGrid } from './MonthGrid';
 import { MonthPicker } from './MonthPicker';

@@ -7,6 +7,8 @@ import { isBrowsable, isoDate } from '../../utils/calendar';
 import { AppText, Touchable } from '../common';
 import { OccasionMark } from '../occasions/OccasionMark';
 
+/** Just under 100 / 7, so that rounding never wraps the seventh cell. */
+export const CELL_WIDTH_PERCENT = 14.28;
 const MARK_TARGET_SIZE = 24;
 
 /** The Gregorian number keeps Latin digits, which tells it from the lunar one in Persian. */
@@ -45,7 +47,7 @@ export const DayCell = memo(function DayCell({
   const occasionTitles = locale.joinList(occasions.map(({ title }) => title));
 
   return (
-    <View style={styles.container}>
+    <>
       <Touchable
         label={formatCellLabel(locale, item, isToday, occasionTitles)}
         accessibilityState={{ selected: isSelected }}
@@ -78,13 +80,13 @@ export const DayCell = memo(function DayCell({
           <OccasionMark />
         </Touchable>
       )}
-    </View>
+    </>
   );
 });
 
 const useStyles = createStylesHook(({ colors }) => ({
-  container: { flex: 1 },
   cell: {
+    width: `${CELL_WIDTH_PERCENT}%`,
     paddingTop: 3,
     paddingBottom: 5,
     // The border draws the gap between cells, so the gap is part of the touch target.
@@ -112,9 +114,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   selectedHolidayBar: { backgroundColor: colors.onSelected },
   markTarget: {
-    position: 'absolute',
-    top: 0,
-    end: 0,
+    // Overlaps the cell from outside: a screen reader cannot reach a button inside a button.
+    marginStart: -MARK_TARGET_SIZE,
     width: MARK_TARGET_SIZE,
     height: MARK_TARGET_SIZE,
     padding: 2,

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/themes';
 import { useLocale } from '../../hooks/useLocale';
@@ -47,7 +48,7 @@ function OccasionRow({ day, occasion, onPress }) {
 }
 
 /** Lists the holidays and the first occasions among `items`; the Occasions screen has the rest. */
-export function MonthEventList({ items, onPressOccasion }) {
+export const MonthEventList = memo(function MonthEventList({ items, onPressOccasion }) {
   const navigation = useNavigation();
   const { getText } = useLocale();
   const holidayRows = items.flatMap(({ day, holidays }) =>
@@ -80,7 +81,7 @@ export function MonthEventList({ items, onPressOccasion }) {
       )}
     </Card>
   );
-}
+});
 
 const useStyles = createStylesHook(({ isLargeText }) => ({
   row: {

@@ -7,10 +7,9 @@ import { useLocale } from '../../hooks/useLocale';
 import { useSettings } from '../../hooks/useSettings';
 import { useTheme } from '../../hooks/useTheme';
 import { weekdayOf } from '../../utils/calendar';
-import { splitIntoWeeks } from '../../utils/monthGrid';
-import { range } from '../../utils/numbers';
+import { modulo, range } from '../../utils/numbers';
 import { AppText } from '../common';
-import { DayCell } from './DayCell';
+import { CELL_WIDTH_PERCENT, DayCell } from './DayCell';
 
 const WeekdayRow = memo(function WeekdayRow({ weekendDay }) {
   const { names, firstWeekday } = useLocale();
@@ -19,14 +18,14 @@ const WeekdayRow = memo(function WeekdayRow({ weekendDay }) {
   const weekdays = range(0, 6).map((index) => (firstWeekday + index) % 7);
   return (
     // Hidden from screen readers, because each cell's label names its weekday.
-    <View style={[styles.row, styles.weekdayRow]} aria-hidden testID="weekday-row">
+    <View style={styles.weekdayRow} aria-hidden testID="weekday-row">
       {weekdays.map((weekday, columnIndex) => (
         <AppText
           key={columnIndex}
           variant="gridSecondary"
           color={weekday === weekendDay ? 'holiday' : 'secondary'}
           isCentered
-          style={styles.column}
+          style={styles.weekday}
         >
           {weekdayNames[weekday]}
         </AppText>
@@ -35,51 +34,39 @@ const WeekdayRow = memo(function WeekdayRow({ weekendDay }) {
   );
 });
 
-/** `items` holds `{ day, holidays, occasions }` for each day of `month`, in order. */
-export function MonthGrid({
-  month,
-  items,
-  selectedDay,
-  onPressDay,
-  onPressMark,
-  testIDPrefix = '',
-}) {
+/** `items` holds `{ day, holidays, occasions }` for each day of a month, in order. */
+export function MonthGrid({ items, selectedDay, onPressDay, onPressMark, testIDPrefix = '' }) {
   const today = useToday();
   const { mode, firstWeekday } = useLocale();
   const { holidaysEnabled } = useSettings();
   const weekendDay = holidaysEnabled && mode === 'fa' ? FRIDAY : null;
-
-  // Cells are keyed by position, so that a month change updates them instead of remounting them.
-  const renderCell = (day, columnIndex) =>
-    day === null ? (
-      <View key={columnIndex} style={styles.column} />
-    ) : (
-      <DayCell
-        key={columnIndex}
-        item={items[day - month.firstDay]}
-        isSelected={day === selectedDay}
-        isToday={day === today}
-        isWeekend={weekdayOf(day) === weekendDay}
-        onPress={onPressDay}
-        onPressMark={onPressMark}
-        testIDPrefix={testIDPrefix}
-      />
-    );
+  const emptyColumnCount = modulo(weekdayOf(items[0].day) - firstWeekday, 7);
 
   return (
     <View>
       <WeekdayRow weekendDay={weekendDay} />
-      {splitIntoWeeks(month, firstWeekday).map((week, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
-          {week.map(renderCell)}
-        </View>
-      ))}
+      <View style={styles.cells}>
+        <View style={{ width: `${emptyColumnCount * CELL_WIDTH_PERCENT}%` }} />
+        {/* Keyed by index, so that a month change updates the cells instead of remounting them. */}
+        {items.map((item, index) => (
+          <DayCell
+            key={index}
+            item={item}
+            isSelected={item.day === selectedDay}
+            isToday={item.day === today}
+            isWeekend={weekdayOf(item.day) === weekendDay}
+            onPress={onPressDay}
+            onPressMark={onPressMark}
+            testIDPrefix={testIDPrefix}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  weekdayRow: { paddingVertical: SPACING.xs },
-  column: { flex: 1 },
+  weekdayRow: { flexDirection: 'row', paddingVertical: SPACING.xs },
+  weekday: { flex: 1 },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
 });

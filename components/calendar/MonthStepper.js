@@ -1,5 +1,5 @@
 import { useLocale } from '../../hooks/useLocale';
-import { getAdjacentDay } from '../../utils/monthGrid';
+import { getAdjacentDay } from '../../utils/months';
 import { Stepper } from '../common';
 
 /** Calls `onChange` with a day of the previous or next month. */

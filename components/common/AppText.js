@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Platform, StyleSheet, Text } from 'react-native';
 import { FONT_FAMILY, LINE_HEIGHT_RATIO, TEXT_VARIANTS } from '../../constants/themes';
 import { useLocale } from '../../hooks/useLocale';
@@ -7,7 +8,7 @@ import { createStylesHook } from '../../hooks/useTheme';
  * The app's only Text. `variant` is a key of TEXT_VARIANTS and `color` a palette key.
  * With `isUserText`, the content determines the writing direction instead of the language.
  */
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   isBold = false,
@@ -35,7 +36,7 @@ export function AppText({
       {...props}
     />
   );
-}
+});
 
 const mapValues = (object, mapValue) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]));

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEADER_HEIGHT, MIN_TOUCH_SIZE, SPACING } from '../../constants/themes';
@@ -21,7 +22,7 @@ function BackButton() {
 }
 
 /** `actionWidth` is reserved on both sides, so that the title stays centred. */
-export function Header({
+export const Header = memo(function Header({
   title,
   startAction = <BackButton />,
   endAction,
@@ -39,7 +40,7 @@ export function Header({
       <View style={[styles.endAction, { minWidth: actionWidth }]}>{endAction}</View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.sm },

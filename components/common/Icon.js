@@ -1,4 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
+import { memo } from 'react';
 import { useLocale } from '../../hooks/useLocale';
 import { useTheme } from '../../hooks/useTheme';
 
@@ -9,9 +10,9 @@ const DIRECTIONAL_ICONS = {
 };
 
 /** A decorative icon. `name` is a Feather name, or "back", "previous" or "next". */
-export function Icon({ name, size = 20, color = 'text' }) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }) {
   const { direction } = useLocale();
   const { colors } = useTheme();
   const featherName = DIRECTIONAL_ICONS[name]?.[direction] ?? name;
   return <Feather name={featherName} size={size} color={colors[color]} aria-hidden />;
-}
+});

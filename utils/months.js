@@ -1,14 +1,6 @@
 import { RAMADAN } from '../constants/calendars';
-import {
-  FIRST_DAY,
-  fromDay,
-  isBrowsable,
-  LAST_DAY,
-  monthSpan,
-  nearestBrowsable,
-  weekdayOf,
-} from './calendar';
-import { modulo, range } from './numbers';
+import { FIRST_DAY, fromDay, isBrowsable, LAST_DAY, monthSpan, nearestBrowsable } from './calendar';
+import { range } from './numbers';
 
 /** Returns the month of `calendar` that contains `day`. */
 export function getMonthContaining(calendar, day, corrections) {
@@ -21,17 +13,6 @@ export function getMonthContaining(calendar, day, corrections) {
 export function getAdjacentDay({ firstDay, lastDay }, step) {
   const day = step < 0 ? firstDay - 1 : lastDay + 1;
   return isBrowsable(day) ? day : null;
-}
-
-/** Splits a month into rows of seven days; positions outside the month are null. */
-export function splitIntoWeeks({ firstDay, lastDay }, firstWeekday) {
-  const gridStart = firstDay - modulo(weekdayOf(firstDay) - firstWeekday, 7);
-  const weeks = [];
-  for (let weekStart = gridStart; weekStart <= lastDay; weekStart += 7) {
-    const days = range(weekStart, weekStart + 6);
-    weeks.push(days.map((day) => (day >= firstDay && day <= lastDay ? day : null)));
-  }
-  return weeks;
 }
 
 /** Returns the day to keep visible when the calendar changes: `selectedDay` or the midpoint. */
