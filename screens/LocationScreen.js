@@ -86,12 +86,7 @@ export function LocationScreen({ navigation, route }) {
       listProps={{ data: cities, renderItem: renderCity }}
       testID="location-screen"
     >
-      <SearchField
-        label={getText('location.search')}
-        value={query}
-        onChangeText={setQuery}
-        testID="city-search"
-      />
+      <SearchField label={getText('location.search')} onSearch={setQuery} testID="city-search" />
       {hasNoResults && (
         <EmptyState
           icon="search"

@@ -55,8 +55,7 @@ export function OccasionsScreen({ navigation, route }) {
       {hasOccasions && (
         <SearchField
           label={getText('occasions.search')}
-          value={query}
-          onChangeText={setQuery}
+          onSearch={setQuery}
           testID="occasion-search"
         />
       )}

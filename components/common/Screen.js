@@ -7,6 +7,35 @@ import { Header } from './Header';
 /** Rows are keyed by index, so that new data updates them instead of remounting them. */
 const getIndexKey = (_item, index) => String(index);
 
+function ScreenContent({ listProps, children }) {
+  const styles = useStyles();
+  const scrollProps = {
+    style: styles.fill,
+    contentContainerStyle: styles.content,
+    keyboardShouldPersistTaps: 'handled',
+    tabIndex: 0,
+  };
+
+  if (!listProps) {
+    return (
+      <ScrollView {...scrollProps} contentContainerStyle={[styles.content, styles.stack]}>
+        {children}
+      </ScrollView>
+    );
+  }
+  return (
+    <FlatList
+      {...scrollProps}
+      keyExtractor={getIndexKey}
+      windowSize={5}
+      ListHeaderComponent={<>{children}</>}
+      ListHeaderComponentStyle={[styles.stack, styles.listHeader]}
+      ListFooterComponentStyle={[styles.stack, styles.listFooter]}
+      {...listProps}
+    />
+  );
+}
+
 /**
  * A header, scrolling content and an optional fixed `footer`. Other props go to the Header.
  * With `listProps`, the content is a FlatList and `children` form its header.
@@ -14,29 +43,12 @@ const getIndexKey = (_item, index) => String(index);
 export function Screen({ footer, listProps, testID, children, ...headerProps }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const scrollProps = {
-    style: styles.fill,
-    contentContainerStyle: styles.content,
-    keyboardShouldPersistTaps: 'handled',
-    tabIndex: 0,
-  };
-  const content = <View style={[styles.stack, listProps && styles.listHeader]}>{children}</View>;
 
   return (
     <View style={[styles.screen, { paddingBottom: bottom }]} testID={testID}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Header {...headerProps} />
-        {listProps ? (
-          <FlatList
-            {...scrollProps}
-            keyExtractor={getIndexKey}
-            ListHeaderComponent={content}
-            ListFooterComponentStyle={[styles.stack, styles.listFooter]}
-            {...listProps}
-          />
-        ) : (
-          <ScrollView {...scrollProps}>{content}</ScrollView>
-        )}
+        <ScreenContent listProps={listProps}>{children}</ScreenContent>
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>

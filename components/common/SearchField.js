@@ -1,3 +1,4 @@
+import { startTransition, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/themes';
 import { useLocale } from '../../hooks/useLocale';
@@ -6,8 +7,16 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
-export function SearchField({ label, value, onChangeText, testID }) {
+export function SearchField({ label, onSearch, testID }) {
   const { getText, direction } = useLocale();
+  const [value, setValue] = useState('');
+
+  function handleChangeText(text) {
+    setValue(text);
+    // The results render in a transition, which the next keystroke can interrupt.
+    startTransition(() => onSearch(text));
+  }
+
   return (
     <Field label={label}>
       <View style={styles.container}>
@@ -18,14 +27,18 @@ export function SearchField({ label, value, onChangeText, testID }) {
           autoCorrect={false}
           autoCapitalize="none"
           style={styles[direction]}
-          onChangeText={onChangeText}
+          onChangeText={handleChangeText}
           testID={testID}
         />
         <View style={styles.accessory}>
           {value === '' ? (
             <Icon name="search" color="secondary" />
           ) : (
-            <IconButton icon="x" label={getText('common.clear')} onPress={() => onChangeText('')} />
+            <IconButton
+              icon="x"
+              label={getText('common.clear')}
+              onPress={() => handleChangeText('')}
+            />
           )}
         </View>
       </View>
