@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { isBlank } from '../utils/typedNumbers';
 
-const MAX_RESULT_COUNT = 40;
+const MAX_RESULT_COUNT = 20;
 const SUGGESTION_COUNT = 10;
 
 /** Returns the cities matching `query`, or large cities if it is blank; null while loading. */

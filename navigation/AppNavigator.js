@@ -12,7 +12,7 @@ import { useDevice } from '../hooks/useDevice';
 import { useLocale } from '../hooks/useLocale';
 import { useTheme } from '../hooks/useTheme';
 import { ErrorScreen } from '../screens/ErrorScreen';
-import { SCREENS_BY_ROUTE } from './routes';
+import { SCREEN_LOADERS } from './routes';
 
 const Stack = createStackNavigator();
 
@@ -33,8 +33,8 @@ const ScreenStack = memo(function ScreenStack() {
       screenOptions={screenOptions}
       screenLayout={renderScreenLayout}
     >
-      {Object.entries(SCREENS_BY_ROUTE).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
+      {Object.entries(SCREEN_LOADERS).map(([name, loadScreen]) => (
+        <Stack.Screen key={name} name={name} getComponent={loadScreen} />
       ))}
     </Stack.Navigator>
   );

@@ -27,7 +27,7 @@ function ScreenContent({ listProps, children }) {
     <FlatList
       {...scrollProps}
       keyExtractor={getIndexKey}
-      windowSize={5}
+      windowSize={3}
       ListHeaderComponent={<>{children}</>}
       ListHeaderComponentStyle={[styles.stack, styles.listHeader]}
       ListFooterComponentStyle={[styles.stack, styles.listFooter]}

@@ -1,3 +1,9 @@
+/* Otherwise a horizontal swipe can trigger the browser's back navigation. */
+html,
+body {
+  overscroll-behavior: none;
+}
+
 /* In a wide window the body is the phone frame. Its transform confines modals to it. */
 @media (min-width: 800px) {
   html {
