@@ -72,7 +72,7 @@ export const TEXT_VARIANTS = {
   title: { fontSize: 20, maxScale: 1.5 },
   heading: { fontSize: 24, maxScale: 1.4 },
   display: { fontSize: 28, maxScale: 1.3 },
-  hero: { fontSize: 44, maxScale: 1 },
+  displayLarge: { fontSize: 44, maxScale: 1 },
   header: { fontSize: 18, maxScale: 1.2 },
   gridPrimary: { fontSize: 18, maxScale: 1.6 },
   gridSecondary: { fontSize: 12, maxScale: 1.6 },

@@ -46,7 +46,7 @@ export function useGpsLocationRequest(onLocation) {
     isSearching: isRequested && blockingProblem === null,
     problem: blockingProblem,
     startRequest,
-    acceptApproximate: () => setIsApproximateAccepted(true),
+    acceptApproximateFix: () => setIsApproximateAccepted(true),
   };
 }
 

@@ -9,7 +9,7 @@ export function useLocationActions() {
   const { recentLocations } = useSettings();
   const updateSettings = useUpdateSettings();
 
-  function addToRecent(location) {
+  function saveRecentLocation(location) {
     // A GPS location is refreshed at each start, so an earlier one cannot be selected again.
     if (location.kind === 'gps') return;
     updateSettings({ recentLocations: addRecentLocation(recentLocations, location) });
@@ -17,8 +17,8 @@ export function useLocationActions() {
 
   function selectLocation(location) {
     updateSettings({ location });
-    addToRecent(location);
+    saveRecentLocation(location);
   }
 
-  return { selectLocation, addToRecent };
+  return { selectLocation, saveRecentLocation };
 }

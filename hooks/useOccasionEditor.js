@@ -53,9 +53,10 @@ export function useOccasionEditor({ occasionId, day, basis, includeYear }) {
       await saveOccasion(id, fields, draft.pickedPhotoUri);
       return fields;
     } catch (error) {
-      isSavingRef.current = false;
       setSaveFailureKey(getFailureKey(error));
       return null;
+    } finally {
+      isSavingRef.current = false;
     }
   }
 

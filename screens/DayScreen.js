@@ -18,7 +18,8 @@ export function DayScreen({ navigation, route }) {
   const locale = useLocale();
   const { getText } = locale;
   const location = useActiveLocation();
-  const occasions = useFindOccasions()(day);
+  const findOccasions = useFindOccasions();
+  const occasions = findOccasions(day);
   const query = usePrayerQuery();
   const nextPrayer = useNextPrayer(query);
   const times = getLocalTimes(query, day);

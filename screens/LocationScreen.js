@@ -41,7 +41,7 @@ export function LocationScreen({ navigation, route }) {
   const { clock } = useDevice();
   const locale = useLocale();
   const { getText } = locale;
-  const { selectLocation, addToRecent } = useLocationActions();
+  const { selectLocation, saveRecentLocation } = useLocationActions();
   const [query, setQuery] = useState('');
   const [isCoordinatesSheetOpen, setIsCoordinatesSheetOpen] = useState(false);
   const cities = useCitySearch(query);
@@ -51,7 +51,7 @@ export function LocationScreen({ navigation, route }) {
     if (!navigation.isFocused()) return;
     Keyboard.dismiss();
     if (route.params?.isForComparison) {
-      addToRecent(location);
+      saveRecentLocation(location);
       navigation.popTo('Times', { comparisonLocation: location }, { merge: true });
     } else {
       selectLocation(location);

@@ -29,7 +29,7 @@ function NewYearMoment({ year }) {
         <AppText variant="label" color="secondary" isCentered>
           {getText('newYear.moment', { year })}
         </AppText>
-        <AppText variant="hero" isBold isCentered testID="new-year-time">
+        <AppText variant="displayLarge" isBold isCentered testID="new-year-time">
           {formatTime(minutes)}
         </AppText>
         {hourKey && (

@@ -5,13 +5,15 @@ import { DeleteOccasionButton } from '../components/occasions/DeleteOccasionButt
 import { OccasionPhoto } from '../components/occasions/OccasionPhoto';
 import { useLocale } from '../hooks/useLocale';
 import { useFindOccasions, useOccasion, useOccasionState } from '../hooks/useOccasions';
+import { useSettings } from '../hooks/useSettings';
 import { formatYearCount } from '../locales/occasionText';
-import { getReminderMinutes } from '../utils/occasions';
+import { findNextOccurrence, getReminderMinutes } from '../utils/occasions';
 
 /** Steps through the occasions that share `day`. */
 function SameDayStepper({ occasion, day, onChange }) {
   const { getText } = useLocale();
-  const occasions = useFindOccasions()(day);
+  const findOccasions = useFindOccasions();
+  const occasions = findOccasions(day);
   const index = occasions.indexOf(occasion);
   if (index === -1 || occasions.length === 1) return null;
   return (
@@ -85,10 +87,13 @@ function OccasionDetails({ occasion, day }) {
 
 /** Route params: `occasionId`, and `day`, the occurrence to show. */
 export function OccasionViewScreen({ navigation, route }) {
-  const { occasionId, day } = route.params;
+  const { occasionId } = route.params;
   const { getText } = useLocale();
   const { status } = useOccasionState();
+  const { lunarVariant, corrections } = useSettings();
   const occasion = useOccasion(occasionId);
+  // The day in a delivered notification is stale if the occasion's date has changed since.
+  const day = occasion && findNextOccurrence(occasion, route.params.day, lunarVariant, corrections);
 
   return (
     <Screen title={getText('occasions.viewTitle')} testID="occasion-view-screen">

@@ -1,5 +1,5 @@
 import { AppText, Button, Card, ListRow, Notice, Screen, Select } from '../components/common';
-import { AlertHorizonText } from '../components/notifications/AlertHorizonText';
+import { LastAlertDate } from '../components/notifications/LastAlertDate';
 import { NotificationAccessNotice } from '../components/notifications/NotificationAccessNotice';
 import { ALERT_LEAD_MINUTES } from '../constants/notifications';
 import { ENTRY_NAMES } from '../constants/schools';
@@ -78,7 +78,7 @@ export function PrayerAlertsScreen({ navigation }) {
               <AlertSelect key={name} name={name} />
             ))}
           </Card>
-          <AlertHorizonText />
+          <LastAlertDate />
         </>
       )}
     </Screen>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card, ListRow, Screen, SectionTitle, Select, SwitchRow } from '../components/common';
-import { AlertHorizonText } from '../components/notifications/AlertHorizonText';
+import { LastAlertDate } from '../components/notifications/LastAlertDate';
 import { NotificationAccessNotice } from '../components/notifications/NotificationAccessNotice';
 import { LUNAR_VARIANTS } from '../constants/calendars';
 import { MODE_NAMES } from '../constants/modes';
@@ -26,12 +26,13 @@ function Section({ titleKey, children }) {
 /** `optionsKey` is the locale key under which the option names are found. */
 function SelectSetting({ name, optionsKey, ...props }) {
   const { getText } = useLocale();
+  const settingProps = useSettingProps(name);
   return (
     <Select
       Trigger={ListRow}
       label={getText(`settings.${name}`)}
       formatOption={(option) => getText(`${optionsKey}.${option}`)}
-      {...useSettingProps(name)}
+      {...settingProps}
       {...props}
     />
   );
@@ -39,9 +40,8 @@ function SelectSetting({ name, optionsKey, ...props }) {
 
 function SwitchSetting({ name, testID }) {
   const { getText } = useLocale();
-  return (
-    <SwitchRow label={getText(`settings.${name}`)} testID={testID} {...useSettingProps(name)} />
-  );
+  const settingProps = useSettingProps(name);
+  return <SwitchRow label={getText(`settings.${name}`)} testID={testID} {...settingProps} />;
 }
 
 function ScreenLink({ routeName, labelKey, ...props }) {
@@ -141,7 +141,7 @@ export function SettingsScreen() {
         />
       </Section>
       <NotificationAccessNotice isRequired={false} />
-      <AlertHorizonText />
+      <LastAlertDate />
       <Card isList>
         <ScreenLink
           routeName="About"

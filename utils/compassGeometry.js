@@ -6,6 +6,8 @@ import { wallClockAtOffset } from './zones';
 
 /** Above this altitude, the sun's bearing cannot be judged by eye. */
 const MAX_SUN_ALTITUDE_DEGREES = 80;
+/** Near the Kaaba, a larger position error could change the bearing by more than 15°. */
+const MAX_ACCURACY_TO_DISTANCE_RATIO = 0.25;
 
 /** Without a position the declination is unknown, so only magnetic north is available. */
 const UNKNOWN_POSITION_GEOMETRY = {
@@ -21,9 +23,13 @@ const UNKNOWN_POSITION_GEOMETRY = {
 const convertBearing = (trueBearing, { northRef, field }) =>
   normalizeBearing(northRef === 'true' ? trueBearing : trueBearing - field.declination);
 
-/** Returns `{ bearing, distanceKm }`, or null where no bearing is defined. */
+/** Returns a key under "compass.noQibla", or null if `position` has a reliable bearing. */
+function getNoQiblaReason(position) {
+  const maxAccuracyM = kaabaDistanceKm(position) * 1000 * MAX_ACCURACY_TO_DISTANCE_RATIO;
+  return whyNoQibla(position) ?? (position.accuracyM > maxAccuracyM ? 'inaccurateFix' : null);
+}
+
 function getQibla(position, reference) {
-  if (whyNoQibla(position)) return null;
   const bearing = convertBearing(qiblaBearing(position.lat, position.lon), reference);
   return { bearing, distanceKm: kaabaDistanceKm(position) };
 }
@@ -44,11 +50,12 @@ export function getCompassGeometry(position, northRef, time) {
   const { lat, lon, altitude } = position;
   const field = magneticField({ lat, lon, altitudeM: altitude, time });
   const reference = { northRef, field };
+  const noQiblaReason = getNoQiblaReason(position);
   return {
     ...reference,
     headingOffset: northRef === 'true' ? field.declination : 0,
-    qibla: getQibla(position, reference),
-    noQiblaReason: whyNoQibla(position),
+    qibla: noQiblaReason ? null : getQibla(position, reference),
+    noQiblaReason,
     sunBearing: getSunBearing(position, time, reference),
   };
 }

@@ -2,12 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { SCENARIOS } from '../../dev/scenarios';
-import { advanceTime, launchApp, readText, tapInOrder } from '../support/app';
+import { advanceTime, launchApp, readText, tapElements } from '../support/app';
 import { createCityLocation } from '../support/storedData';
 
 /** WMM2025's declination for Tehran in January 2027. */
 const TEHRAN_DECLINATION = 5;
-const SETTLE_MS = 1500;
+const SETTLING_TIME_MS = 1500;
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 async function openCompass({ settings, ...options } = {}) {
@@ -15,9 +15,9 @@ async function openCompass({ settings, ...options } = {}) {
     settings: { location: createCityLocation('Tehran'), ...settings },
     ...options,
   });
-  await tapInOrder('open-compass');
+  await tapElements('open-compass');
   await advanceTime(100);
-  await advanceTime(SETTLE_MS);
+  await advanceTime(SETTLING_TIME_MS);
   return device;
 }
 
@@ -25,7 +25,7 @@ const openGpsCompass = (scenario) => openCompass({ scenario, settings: { compass
 
 async function turnDevice(device, trueHeading, tilt) {
   device.sensors.orientation.setValue({ heading: trueHeading - TEHRAN_DECLINATION, ...tilt });
-  await advanceTime(SETTLE_MS);
+  await advanceTime(SETTLING_TIME_MS);
 }
 
 const findDialPart = (testId) => screen.queryByTestId(testId, INCLUDE_HIDDEN);
@@ -54,7 +54,7 @@ describe('qibla bearing', () => {
 
   test('changes with the north reference, while the turn to the qibla does not', async () => {
     await turnDevice(await openCompass(), 180.2);
-    await tapInOrder('north-ref-magnetic');
+    await tapElements('north-ref-magnetic');
     expect(readText('qibla-bearing')).toBe('213.5°');
     expect(readText('compass-title')).toBe('Turn 38° right');
   });
@@ -77,10 +77,25 @@ describe('qibla bearing', () => {
     expect(readText('no-qibla')).toContain(expectedMessage);
   });
 
+  test.each([
+    [10, /^180/],
+    [500, /too rough to give a direction/],
+  ])(
+    '500 m north of the Kaaba with an accuracy of %i m reads %s',
+    async (accuracyM, expectedText) => {
+      const device = await openCompass({ scenario: 'stationary' });
+      device.gps.state.fixes = [
+        { ...SCENARIOS.stationary.fixes[0], lat: 21.427, lon: 39.8262, accuracyM },
+      ];
+      await advanceTime(SETTLING_TIME_MS);
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
   test('appears after "Use GPS" on a fresh install', async () => {
     await openCompass({ settings: { location: null } });
-    await tapInOrder('use-gps');
-    await advanceTime(SETTLE_MS);
+    await tapElements('use-gps');
+    await advanceTime(SETTLING_TIME_MS);
     expect(readText('qibla-bearing')).toMatch(/^218\./);
   });
 
@@ -104,7 +119,7 @@ describe('magnetic mode', () => {
 
   test('announces the direction and the turn', async () => {
     await turnDevice(await openCompass(), 180.2);
-    await advanceTime(SETTLE_MS);
+    await advanceTime(SETTLING_TIME_MS);
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       'South; qibla 38° to the right',
     );
@@ -152,7 +167,7 @@ describe('magnetic mode', () => {
 
   test('offers GPS mode without a magnetometer', async () => {
     await openCompass({ scenario: 'no-magnetometer' });
-    await tapInOrder('switch-to-gps');
+    await tapElements('switch-to-gps');
     expect(screen.getByTestId('compass-mode-gps')).toBeChecked();
   });
 });
@@ -165,7 +180,7 @@ describe('GPS mode', () => {
 
   test('subtracts the declination for magnetic north', async () => {
     await openGpsCompass('walking');
-    await tapInOrder('north-ref-magnetic');
+    await tapElements('north-ref-magnetic');
     expect(readText('compass-subtitle')).toBe('Facing 192° from magnetic north');
   });
 
@@ -183,7 +198,7 @@ describe('GPS mode', () => {
     const device = await openGpsCompass('walking');
     device.gps.state.fixes = fixes;
     await advanceTime(6000);
-    await advanceTime(SETTLE_MS);
+    await advanceTime(SETTLING_TIME_MS);
     expect(readDialRotation()).toBeCloseTo(360 - 197, 0);
     expect(readText('compass-title')).toBe('Keep moving in an open place');
   });
@@ -207,14 +222,14 @@ describe('the sensors and the GPS stop', () => {
 
   test('under another screen', async () => {
     const device = await openCompass({ scenario: 'no-fix', settings: { location: null } });
-    await tapInOrder('choose-city');
+    await tapElements('choose-city');
     expect(countListeners(device)).toBe(0);
   });
 
   test('after 100 quick visits', async () => {
     const device = await launchApp({ scenario: 'walking' });
     for (let visit = 0; visit < 100; visit += 1) {
-      await tapInOrder('open-compass', 'header-back');
+      await tapElements('open-compass', 'header-back');
       await advanceTime(100);
     }
     expect(countListeners(device)).toBe(0);

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { fillFields, launchApp, readText, tapInOrder } from '../support/app';
+import { fillFields, launchApp, readText, tapElements } from '../support/app';
 
 async function convertDate(basis, [yearText, month, dayText], settings) {
   await launchApp({ settings });
-  await tapInOrder(
+  await tapElements(
     'open-converter',
     `converter-basis-${basis}`,
     'converter-month',
@@ -76,7 +76,7 @@ test.each([
 
 test.each(['en', 'fa'])('"Show in calendar" selects the day in mode %s', async (mode) => {
   await convertDate('gregorian', ['2024', 3, '20'], { mode });
-  await tapInOrder('show-in-calendar');
+  await tapElements('show-in-calendar');
   expect(screen.getByTestId('day-2024-03-20')).toBeSelected();
 });
 
@@ -90,6 +90,6 @@ test.each([
   ['fa', '۱۳۳۲'],
 ])('"Add occasion" prefills the origin year in mode %s', async (mode, expectedYear) => {
   await convertDate('solar', ['1332', 7, '10'], { mode });
-  await tapInOrder('add-occasion');
+  await tapElements('add-occasion');
   expect(screen.getByTestId('occasion-year')).toHaveDisplayValue(expectedYear);
 });

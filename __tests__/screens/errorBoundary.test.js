@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, readText, tapInOrder } from '../support/app';
+import { launchApp, readText, tapElements } from '../support/app';
 
 let createUuid;
 
@@ -10,18 +10,18 @@ beforeEach(async () => {
   createUuid = jest.spyOn(device.system, 'createUuid').mockImplementation(() => {
     throw new Error('Injected render failure');
   });
-  await tapInOrder('open-occasions', 'add-occasion');
+  await tapElements('open-occasions', 'add-occasion');
 });
 
 afterEach(() => console.error.mockRestore());
 
 test('a crashed screen offers a way back to the calendar', async () => {
-  await tapInOrder('error-reset');
+  await tapElements('error-reset');
   expect(readText('month-title')).toBe('January 2027');
 });
 
 test('a crashed screen can be retried', async () => {
   createUuid.mockRestore();
-  await tapInOrder('error-retry');
+  await tapElements('error-retry');
   expect(screen.getByTestId('occasion-title')).toBeOnTheScreen();
 });

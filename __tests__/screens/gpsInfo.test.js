@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, launchApp, readText, tapInOrder } from '../support/app';
+import { advanceTime, launchApp, readText, tapElements } from '../support/app';
 
 const READING_NAMES =
   'latitude longitude altitude accuracy speed course fix-time declination'.split(' ');
@@ -8,7 +8,7 @@ const readAllValues = () => READING_NAMES.map((name) => readText(`gps-${name}`))
 
 async function openGpsInfo(options) {
   await launchApp(options);
-  await tapInOrder('open-compass', 'open-gps-info');
+  await tapElements('open-compass', 'open-gps-info');
   await advanceTime(500);
 }
 

@@ -8,7 +8,7 @@ import {
   readText,
   restartApp,
   resumeAppAt,
-  tapInOrder,
+  tapElements,
 } from '../support/app';
 import { createCityLocation } from '../support/storedData';
 
@@ -17,12 +17,12 @@ const SHIRAZ_FIX = { ...SCENARIOS.stationary.fixes[0], lat: 29.62, lon: 52.55 };
 
 async function openPicker(options) {
   const device = await launchApp(options);
-  await tapInOrder('open-times', 'open-location');
+  await tapElements('open-times', 'open-location');
   return device;
 }
 
 async function requestGps(waitMs = 1000) {
-  await tapInOrder('use-gps');
+  await tapElements('use-gps');
   await advanceTime(waitMs);
   await advanceTime(0);
 }
@@ -61,7 +61,7 @@ describe('city search', () => {
       settings: { mode, recentLocations: [SHIRAZ, createCityLocation('Tabriz')] },
     });
     await pickCity('Tabriz');
-    await tapInOrder('open-location');
+    await tapElements('open-location');
     expect(screen.getAllByTestId(/^recent-/)).toHaveLength(2);
     expect(readText('recent-0')).toContain(expectedNames[0]);
     expect(readText('recent-1')).toContain(expectedNames[1]);
@@ -75,25 +75,25 @@ describe('typed coordinates', () => {
     ['en', '-40', '-30,5', '−40.00°, −30.50°'],
   ])('in mode %s, %s and %s give "%s"', async (mode, latitude, longitude, expectedName) => {
     await openPicker({ settings: { mode } });
-    await tapInOrder('open-coordinates');
+    await tapElements('open-coordinates');
     await fillFields({ latitude, longitude });
-    await tapInOrder('coordinates-submit');
+    await tapElements('coordinates-submit');
     expect(readText('location-name')).toBe(expectedName);
   });
 
   test('the hemisphere control sets the sign', async () => {
     await openPicker();
-    await tapInOrder('open-coordinates', 'hemisphere-south');
+    await tapElements('open-coordinates', 'hemisphere-south');
     await fillFields({ latitude: '33.87', longitude: '151.21' });
-    await tapInOrder('coordinates-submit');
+    await tapElements('coordinates-submit');
     expect(readText('location-name')).toBe('near Sydney');
   });
 
   test('a latitude above 90 shows an error', async () => {
     await openPicker();
-    await tapInOrder('open-coordinates');
+    await tapElements('open-coordinates');
     await fillFields({ latitude: '91', longitude: '10' });
-    await tapInOrder('coordinates-submit');
+    await tapElements('coordinates-submit');
     expect(screen.getByText('Enter a number from 0 to 90.')).toBeOnTheScreen();
   });
 });
@@ -114,21 +114,21 @@ describe('Use GPS', () => {
     await openPicker({ scenario, settings: { location: SHIRAZ } });
     await requestGps(60000);
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    await tapInOrder('header-back');
+    await tapElements('header-back');
     expect(readText('location-name')).toBe('Shiraz');
   });
 
   test('a denial offers the system settings', async () => {
     const device = await openPicker({ scenario: 'denied' });
     await requestGps();
-    await tapInOrder('gps-open-settings');
+    await tapElements('gps-open-settings');
     expect(device.system.openSettings).toHaveBeenCalledTimes(1);
   });
 
   test('an accepted approximate fix is labelled', async () => {
     await openPicker({ scenario: 'approximate' });
     await requestGps();
-    await tapInOrder('gps-accept-approximate');
+    await tapElements('gps-accept-approximate');
     expect(readText('open-location')).toContain('approximate');
   });
 
@@ -141,7 +141,7 @@ describe('Use GPS', () => {
 });
 
 describe('GPS refresh', () => {
-  async function launchWithGpsLocation(nextFixes) {
+  async function launchAppWithGpsLocation(nextFixes) {
     const device = await openPicker();
     await requestGps();
     device.gps.state.fixes = nextFixes;
@@ -149,14 +149,14 @@ describe('GPS refresh', () => {
   }
 
   test('runs on return to the foreground', async () => {
-    const device = await launchWithGpsLocation([SHIRAZ_FIX]);
+    const device = await launchAppWithGpsLocation([SHIRAZ_FIX]);
     await resumeAppAt(device, '2027-01-07T18:00:00Z');
     await advanceTime(1000);
     expect(readText('location-name')).toBe('near Shiraz');
   });
 
   test('runs at start', async () => {
-    await restartApp(await launchWithGpsLocation([SHIRAZ_FIX]));
+    await restartApp(await launchAppWithGpsLocation([SHIRAZ_FIX]));
     await advanceTime(1000);
     expect(readText('next-prayer')).toContain('near Shiraz');
   });
@@ -165,14 +165,14 @@ describe('GPS refresh', () => {
     ['a fix', [SHIRAZ_FIX]],
     ['the timeout', []],
   ])('stops the GPS after %s', async (_description, fixes) => {
-    const device = await launchWithGpsLocation(fixes);
+    const device = await launchAppWithGpsLocation(fixes);
     await restartApp(device);
     await advanceTime(60000);
     expect(device.gps.state.watchCount).toBe(0);
   });
 
   test('without a fix, keeps the last position and shows its age', async () => {
-    const device = await launchWithGpsLocation([]);
+    const device = await launchAppWithGpsLocation([]);
     await resumeAppAt(device, '2027-01-09T18:00:00Z');
     expect(readText('open-location')).toMatch(/near Tehran.*updated 2 days ago/);
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createOccasion } from '../../dev/sampleOccasions';
-import { launchApp, readText, restartApp, tapInOrder } from '../support/app';
+import { launchApp, readText, restartApp, tapElements } from '../support/app';
 import { listPendingTimes } from '../support/testDevice';
 
 // The table starts Ramadan 1448 on Monday 2027-02-08.
@@ -32,16 +32,16 @@ describe.each([
       settings: { mode },
       occasions: [createOccasion({ basis: 'lunar', month: 9, day: 3, remind: true })],
     });
-    await tapInOrder('day-2027-02-09', 'detail-open-correction', 'correction-later');
+    await tapElements('day-2027-02-09', 'detail-open-correction', 'correction-later');
   });
 
   test('reads "corrected" on Day detail', async () => {
-    await tapInOrder('header-back');
+    await tapElements('header-back');
     expect(readText('date-shia-row')).toContain(expected.date);
   });
 
   test('can be undone', async () => {
-    await tapInOrder('undo-correction-1448-9');
+    await tapElements('undo-correction-1448-9');
     expect(readText('correction-first-day')).toContain(expected.original);
   });
 
@@ -55,12 +55,12 @@ describe.each([
   });
 
   test('moves the holiday of 21 Ramadan', async () => {
-    await tapInOrder('header-back', 'header-back', 'month-next');
+    await tapElements('header-back', 'header-back', 'month-next');
     expect(screen.getByTestId('day-2027-03-01')).toHaveAccessibleName(expected.holiday);
   });
 
   test('moves the timetable', async () => {
-    await tapInOrder('header-back', 'detail-open-times', 'open-ramadan');
+    await tapElements('header-back', 'detail-open-times', 'open-ramadan');
     expect(readText('timetable-row-1')).toContain(expected.weekday);
   });
 });

@@ -10,7 +10,7 @@ import {
   readText,
   renderApp,
   resumeAppAt,
-  tapInOrder,
+  tapElements,
 } from '../support/app';
 import { createTestDevice } from '../support/testDevice';
 
@@ -35,7 +35,7 @@ describe('mode toggle', () => {
 
   test('shows the Gregorian month of today, Sunday first and left to right', async () => {
     await renderApp(createTestDevice());
-    await tapInOrder('mode-toggle');
+    await tapElements('mode-toggle');
     expect(readText('month-title')).toBe('January 2027');
     expect(readWeekdayRow()).toBe('SunMonTueWedThuFriSat');
     expect(screen.getByTestId('app-layout')).toHaveStyle({ direction: 'ltr' });
@@ -44,20 +44,20 @@ describe('mode toggle', () => {
   test('ignores a right-to-left system language', async () => {
     const replacement = jest.replaceProperty(I18nManager, 'isRTL', true);
     await launchApp(PERSIAN);
-    await tapInOrder('mode-toggle');
+    await tapElements('mode-toggle');
     expect(screen.getByTestId('app-layout')).toHaveStyle({ direction: 'ltr' });
     replacement.restore();
   });
 
   test('keeps the selected day in view', async () => {
     await launchApp(PERSIAN);
-    await tapInOrder('day-2026-12-23', 'header-back', 'mode-toggle');
+    await tapElements('day-2026-12-23', 'header-back', 'mode-toggle');
     expect(readText('month-title')).toBe('December 2026');
   });
 
   test('uses the middle of a month that does not contain the selected day', async () => {
     await launchApp(PERSIAN);
-    await tapInOrder('month-next', 'mode-toggle');
+    await tapElements('month-next', 'mode-toggle');
     expect(readText('month-title')).toBe('February 2027');
   });
 });
@@ -69,7 +69,7 @@ describe('range', () => {
   ])('in %i/%i, %s is disabled', async (year, month, arrowId, expectedTitle) => {
     await launchApp(PERSIAN);
     await jumpToMonth(year, month);
-    await tapInOrder(arrowId);
+    await tapElements(arrowId);
     expect(screen.getByTestId(arrowId)).toBeDisabled();
     expect(readText('month-title')).toBe(expectedTitle);
   });
@@ -91,7 +91,7 @@ describe('range', () => {
 
   test('the month picker names the valid years', async () => {
     await launchApp();
-    await tapInOrder('month-title');
+    await tapElements('month-title');
     await fillFields({ 'jump-year': '2072' });
     expect(screen.getByText('Enter a number from 1971 to 2071.')).toBeVisible();
   });
@@ -117,13 +117,13 @@ describe('browsing', () => {
 
   test('Today selects the current day again', async () => {
     await launchApp();
-    await tapInOrder('month-next', 'day-2027-02-10', 'header-back', 'month-today');
+    await tapElements('month-next', 'day-2027-02-10', 'header-back', 'month-today');
     expect(screen.getByTestId('day-2027-01-07')).toHaveStyle(SELECTED_STYLE);
   });
 
   test('a tapped cell becomes the selected one', async () => {
     await launchApp();
-    await tapInOrder('day-2027-01-20', 'header-back');
+    await tapElements('day-2027-01-20', 'header-back');
     expect(screen.getByTestId('day-2027-01-20')).toHaveStyle(SELECTED_STYLE);
     expect(screen.getByTestId('day-2027-01-07')).not.toBeSelected();
   });
@@ -176,7 +176,7 @@ describe('next prayer', () => {
 
   test('invites a choice of city on a fresh install', async () => {
     await launchApp();
-    await tapInOrder('location-prompt');
+    await tapElements('location-prompt');
     expect(screen.getByTestId('city-search')).toBeOnTheScreen();
   });
 });

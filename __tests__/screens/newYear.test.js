@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, fillFields, launchApp, readText, tapInOrder } from '../support/app';
+import { advanceTime, fillFields, launchApp, readText, tapElements } from '../support/app';
 import { createCityLocation } from '../support/storedData';
 
 async function showNewYear(yearText, settings) {
   await launchApp({ settings });
-  await tapInOrder('open-new-year');
+  await tapElements('open-new-year');
   await fillFields({ 'new-year-input': yearText });
 }
 
@@ -40,7 +40,7 @@ test('a year outside the range shows an error', async () => {
 // The announced moment of 1403 is 06:36:26 in Tehran.
 test('the countdown shows the time to the coming new year', async () => {
   await launchApp({ time: '2024-03-18T03:32:00+03:30' });
-  await tapInOrder('open-new-year');
+  await tapElements('open-new-year');
   expect(readText('new-year-countdown')).toMatch(
     /^Until the new year 14032days3hours4minutes2\dseconds$/,
   );
@@ -48,7 +48,7 @@ test('the countdown shows the time to the coming new year', async () => {
 
 test('the countdown moves to the next year once the moment passes', async () => {
   await launchApp({ time: '2024-03-20T06:36:15+03:30' });
-  await tapInOrder('open-new-year');
+  await tapElements('open-new-year');
   await advanceTime(20000);
   expect(screen.getByText('Until the new year 1404')).toBeOnTheScreen();
 });

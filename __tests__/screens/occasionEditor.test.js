@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createSampleOccasions } from '../../dev/sampleOccasions';
-import { advanceTime, fillFields, launchApp, readText, tapInOrder } from '../support/app';
+import { advanceTime, fillFields, launchApp, readText, tapElements } from '../support/app';
 import { injectFailure, listStoredOccasions } from '../support/testDevice';
 
 async function openEditor(fields, options) {
   const device = await launchApp(options);
-  await tapInOrder('day-2027-01-12', 'add-occasion');
+  await tapElements('day-2027-01-12', 'add-occasion');
   await fillFields({ 'occasion-title': 'Sara', ...fields });
   return device;
 }
@@ -17,9 +17,14 @@ test('saves every field in normalised form', async () => {
     'occasion-year': '۱۹۹۰',
     'occasion-day': '٥',
   });
-  await tapInOrder('occasion-kind-memorial', 'occasion-remind', 'occasion-lead', 'occasion-lead-7');
+  await tapElements(
+    'occasion-kind-memorial',
+    'occasion-remind',
+    'occasion-lead',
+    'occasion-lead-7',
+  );
   await fillFields({ 'occasion-hour': '۷', 'occasion-minute': '5' });
-  await tapInOrder('occasion-save');
+  await tapElements('occasion-save');
   expect(listStoredOccasions(device)).toMatchObject([
     {
       title: 'Sara',
@@ -44,14 +49,14 @@ test.each([
   ['Enter a number from 1 to 2027.', { 'occasion-year': '2028' }],
 ])('refuses to save with the error "%s"', async (expectedError, fields) => {
   const device = await openEditor(fields);
-  await tapInOrder('occasion-save');
+  await tapElements('occasion-save');
   expect(screen.getByText(expectedError)).toBeOnTheScreen();
   expect(listStoredOccasions(device)).toEqual([]);
 });
 
 test('a basis change converts the date in the origin year', async () => {
   await openEditor({ 'occasion-year': '1953', 'occasion-day': '2' });
-  await tapInOrder('occasion-month', 'occasion-month-10', 'occasion-basis-lunar');
+  await tapElements('occasion-month', 'occasion-month-10', 'occasion-basis-lunar');
   expect(screen.getByTestId('occasion-day')).toHaveDisplayValue('22');
   expect(readText('occasion-month')).toContain('Muharram');
   expect(screen.getByTestId('occasion-year')).toHaveDisplayValue('1373');
@@ -59,14 +64,14 @@ test('a basis change converts the date in the origin year', async () => {
 
 test('a basis change before solar 1304 asks for the date again', async () => {
   await openEditor({ 'occasion-year': '1920' });
-  await tapInOrder('occasion-basis-solar');
+  await tapElements('occasion-basis-solar');
   expect(screen.getByText(/Enter the date again/)).toBeOnTheScreen();
   expect(screen.getByTestId('occasion-day')).toHaveDisplayValue('');
 });
 
 test('a double tap on Save saves once', async () => {
   const device = await openEditor();
-  await tapInOrder('occasion-pick-photo');
+  await tapElements('occasion-pick-photo');
   const importPhoto = jest.spyOn(device.photos, 'importPhoto');
   fireEvent.press(screen.getByTestId('occasion-save'));
   fireEvent.press(screen.getByTestId('occasion-save'));
@@ -78,34 +83,34 @@ test('a double tap on Save saves once', async () => {
 test('saves without a photo after the gallery is refused', async () => {
   const device = await openEditor();
   injectFailure(device.photos, 'pickPhoto');
-  await tapInOrder('occasion-pick-photo');
+  await tapElements('occasion-pick-photo');
   expect(readText('pick-failure')).toContain('save without a photo');
-  await tapInOrder('occasion-save');
+  await tapElements('occasion-save');
   expect(listStoredOccasions(device)).toMatchObject([{ title: 'Sara', photoPath: null }]);
 });
 
 test('refuses occasion number 2,001', async () => {
   await openEditor({}, { occasions: createSampleOccasions(2000) });
-  await tapInOrder('occasion-save');
+  await tapElements('occasion-save');
   expect(readText('save-failure')).toContain('at most 2000 occasions');
 });
 
 describe('leaving', () => {
   test('with changes keeps them if the user cancels', async () => {
     await openEditor();
-    await tapInOrder('header-back', 'confirm-cancel');
+    await tapElements('header-back', 'confirm-cancel');
     expect(screen.getByTestId('occasion-title')).toHaveDisplayValue('Sara');
   });
 
   test('with changes proceeds if the user confirms', async () => {
     await openEditor();
-    await tapInOrder('header-back', 'confirm-accept');
+    await tapElements('header-back', 'confirm-accept');
     expect(screen.getByTestId('detail-screen')).toBeOnTheScreen();
   });
 
   test('without changes needs no confirmation', async () => {
     await openEditor({ 'occasion-title': '' });
-    await tapInOrder('header-back');
+    await tapElements('header-back');
     expect(screen.getByTestId('detail-screen')).toBeOnTheScreen();
   });
 });

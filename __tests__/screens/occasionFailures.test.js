@@ -1,31 +1,31 @@
 import { screen } from '@testing-library/react-native';
-import { fillFields, launchApp, restartApp, tapInOrder } from '../support/app';
+import { fillFields, launchApp, restartApp, tapElements } from '../support/app';
 import { injectFailure, listPendingRequests, listStoredOccasions } from '../support/testDevice';
 
 async function addOccasion(cellId, title) {
-  await tapInOrder(cellId, 'add-occasion', 'occasion-pick-photo', 'occasion-remind');
+  await tapElements(cellId, 'add-occasion', 'occasion-pick-photo', 'occasion-remind');
   await fillFields({ 'occasion-title': title });
-  await tapInOrder('occasion-save');
+  await tapElements('occasion-save');
 }
 
 const OPERATIONS = {
   add: () => addOccasion('day-2027-01-30', 'New'),
   async edit() {
-    await tapInOrder('mark-2027-01-25', 'occasion-edit', 'occasion-pick-photo');
+    await tapElements('mark-2027-01-25', 'occasion-edit', 'occasion-pick-photo');
     await fillFields({ 'occasion-title': 'New' });
-    await tapInOrder('occasion-save');
+    await tapElements('occasion-save');
   },
-  delete: () => tapInOrder('mark-2027-01-25', 'occasion-delete', 'confirm-accept'),
+  delete: () => tapElements('mark-2027-01-25', 'occasion-delete', 'confirm-accept'),
 };
 
-async function launchWithSavedOccasion() {
+async function launchAppWithSavedOccasion() {
   const device = await launchApp();
   await addOccasion('day-2027-01-25', 'Old');
   return device;
 }
 
-async function runWithFailure(operation, step) {
-  const device = await launchWithSavedOccasion();
+async function runOperationWithFailure(operation, step) {
+  const device = await launchAppWithSavedOccasion();
   const [adapterName, methodName] = step.split('.');
   injectFailure(device[adapterName], methodName);
   await OPERATIONS[operation]();
@@ -46,12 +46,12 @@ describe.each([
   ['delete', 'notifications.cancelRequest', /notifications could not be updated/, []],
 ])('%s with a failure in %s', (operation, step, expectedMessage, expectedTitles) => {
   test('tells the user', async () => {
-    await runWithFailure(operation, step);
+    await runOperationWithFailure(operation, step);
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
   test('has matching records, files and notifications after a restart', async () => {
-    const device = await runWithFailure(operation, step);
+    const device = await runOperationWithFailure(operation, step);
     await restartApp(device);
 
     const occasions = listStoredOccasions(device);
@@ -65,8 +65,8 @@ describe.each([
 test.each(['photos.importPhoto', 'store.setValue'])(
   'the editor keeps its input for a retry after a failure in %s',
   async (step) => {
-    const device = await runWithFailure('add', step);
-    await tapInOrder('occasion-save');
+    const device = await runOperationWithFailure('add', step);
+    await tapElements('occasion-save');
     expect(listStoredOccasions(device)[1]).toMatchObject({
       title: 'New',
       photoPath: expect.any(String),
@@ -75,8 +75,8 @@ test.each(['photos.importPhoto', 'store.setValue'])(
 );
 
 describe('when the records cannot be read at start', () => {
-  async function restartWithFailure(methodName) {
-    const device = await launchWithSavedOccasion();
+  async function restartAppWithFailure(methodName) {
+    const device = await launchAppWithSavedOccasion();
     const spy = jest
       .spyOn(device.store, methodName)
       .mockRejectedValue(new Error('Injected failure'));
@@ -88,14 +88,14 @@ describe('when the records cannot be read at start', () => {
   test.each(['listKeys', 'getValues'])(
     'a failure in %s keeps the pending reminder',
     async (methodName) => {
-      const device = await restartWithFailure(methodName);
+      const device = await restartAppWithFailure(methodName);
       expect(listPendingRequests(device)).toMatchObject([{ title: 'Old' }]);
     },
   );
 
   test('"Try again" loads them', async () => {
-    await restartWithFailure('listKeys');
-    await tapInOrder('reload-occasions');
+    await restartAppWithFailure('listKeys');
+    await tapElements('reload-occasions');
     expect(screen.getByTestId('mark-2027-01-25')).toBeOnTheScreen();
   });
 });

@@ -7,7 +7,7 @@ import {
   launchApp,
   readText,
   restartApp,
-  tapInOrder,
+  tapElements,
 } from '../support/app';
 import { PHOTO_FILE } from '../support/filePhotos';
 
@@ -16,9 +16,9 @@ const MARK_ID = 'mark-2026-10-02';
 
 async function createBirthday() {
   const device = await launchApp({ time: '2026-10-01T08:00:00Z', settings: { mode: 'fa' } });
-  await tapInOrder('day-2026-10-02', 'add-occasion', 'occasion-pick-photo');
+  await tapElements('day-2026-10-02', 'add-occasion', 'occasion-pick-photo');
   await fillFields({ 'occasion-title': 'Birthday' });
-  await tapInOrder('occasion-save');
+  await tapElements('occasion-save');
   return device;
 }
 
@@ -32,33 +32,33 @@ describe('an occasion with a photo', () => {
 
   test('shows its photo from the mark 12 months later', async () => {
     await createBirthday();
-    await tapInOrder(...Array(12).fill('month-next'), 'mark-2027-10-02');
+    await tapElements(...Array(12).fill('month-next'), 'mark-2027-10-02');
     expect(readShownPhoto().equals(readFileSync(PHOTO_FILE))).toBe(true);
   });
 
   test('loses its mark and its file when deleted', async () => {
     const device = await createBirthday();
-    await tapInOrder(MARK_ID, 'occasion-delete', 'confirm-accept');
+    await tapElements(MARK_ID, 'occasion-delete', 'confirm-accept');
     expect(within(screen.getByTestId('month-screen')).queryByTestId(MARK_ID)).toBeNull();
     expect(await device.photos.listPhotos()).toEqual([]);
   });
 
   test('stays when the deletion is cancelled', async () => {
     await createBirthday();
-    await tapInOrder(MARK_ID, 'occasion-delete', 'confirm-cancel', 'header-back');
+    await tapElements(MARK_ID, 'occasion-delete', 'confirm-cancel', 'header-back');
     expect(screen.getByTestId(MARK_ID)).toBeOnTheScreen();
   });
 
   test('keeps only the new file when the photo is replaced', async () => {
     const device = await createBirthday();
     const [oldPath] = await device.photos.listPhotos();
-    await tapInOrder(MARK_ID, 'occasion-edit', 'occasion-pick-photo', 'occasion-save');
+    await tapElements(MARK_ID, 'occasion-edit', 'occasion-pick-photo', 'occasion-save');
     expect(await device.photos.listPhotos()).toEqual([expect.not.stringContaining(oldPath)]);
   });
 
   test('loses its file when the photo is removed', async () => {
     const device = await createBirthday();
-    await tapInOrder(MARK_ID, 'occasion-edit', 'occasion-remove-photo', 'occasion-save');
+    await tapElements(MARK_ID, 'occasion-edit', 'occasion-remove-photo', 'occasion-save');
     expect(await device.photos.listPhotos()).toEqual([]);
   });
 
@@ -66,7 +66,7 @@ describe('an occasion with a photo', () => {
     const device = await createBirthday();
     device.photos.moveDirectory();
     await restartApp(device);
-    await tapInOrder(MARK_ID);
+    await tapElements(MARK_ID);
     expect(readShownPhoto().equals(readFileSync(PHOTO_FILE))).toBe(true);
   });
 });
@@ -74,7 +74,7 @@ describe('an occasion with a photo', () => {
 describe('Occasion view', () => {
   async function openOccasion(overrides, settings) {
     await launchApp({ occasions: [createOccasion(overrides)], settings });
-    await tapInOrder('mark-2027-01-12');
+    await tapElements('mark-2027-01-12');
   }
 
   test('shows a placeholder for a missing file', async () => {
@@ -108,7 +108,7 @@ describe('Occasion view', () => {
       day: 12,
     });
     await launchApp({ occasions: [createOccasion(), secondOccasion] });
-    await tapInOrder('mark-2027-01-12', 'occasion-next');
+    await tapElements('mark-2027-01-12', 'occasion-next');
     expect(readText('occasion-view-title')).toBe('Second');
   });
 });
@@ -121,7 +121,7 @@ describe('on Month', () => {
 
   test('Day detail lists the occasions of its day', async () => {
     await launchApp({ occasions: [createOccasion({ title: 'Sara' })] });
-    await tapInOrder('day-2027-01-12');
+    await tapElements('day-2027-01-12');
     expect(readText('occasion-item')).toContain('Sara');
   });
 
@@ -132,7 +132,7 @@ describe('on Month', () => {
       day: 20,
     }));
     await launchApp({ occasions: [createOccasion({ title: 'January' }), ...occasions] });
-    await tapInOrder('month-next', 'month-more-occasions');
+    await tapElements('month-next', 'month-more-occasions');
     expect(screen.getAllByTestId('occasion-item')[0]).toHaveTextContent(/20 Bahman 1405/);
   });
 
@@ -157,7 +157,7 @@ describe('Occasions screen', () => {
 
   test('lists occasions by next date with the days to go', async () => {
     await launchApp({ occasions });
-    await tapInOrder('open-occasions');
+    await tapElements('open-occasions');
     const [firstItem, secondItem] = screen.getAllByTestId('occasion-item');
     expect(firstItem).toHaveTextContent(/تولد علی.*in 5 days/);
     expect(secondItem).toHaveTextContent(/Yesterday.*in 364 days/);
@@ -165,14 +165,14 @@ describe('Occasions screen', () => {
 
   test.each(['علي', 'علی  تولد', 'YESTER'])('the query %j finds one occasion', async (query) => {
     await launchApp({ occasions });
-    await tapInOrder('open-occasions');
+    await tapElements('open-occasions');
     await fillFields({ 'occasion-search': query });
     expect(screen.getAllByTestId('occasion-item')).toHaveLength(1);
   });
 
   test('has an empty state', async () => {
     await launchApp();
-    await tapInOrder('open-occasions');
+    await tapElements('open-occasions');
     expect(screen.getByText('No occasions yet')).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { launchApp, readText, restartApp, tapInOrder } from '../support/app';
+import { launchApp, readText, restartApp, tapElements } from '../support/app';
 import { createCityLocation } from '../support/storedData';
 import { injectFailure } from '../support/testDevice';
 
@@ -7,7 +7,7 @@ const HOLIDAY_STYLE = { color: '#FF9A8B' };
 
 const getCellNumber = (isoDate) =>
   within(screen.getByTestId(`day-${isoDate}`)).getAllByText(/./)[0];
-const changeSetting = (...testIds) => tapInOrder('open-settings', ...testIds, 'header-back');
+const changeSetting = (...testIds) => tapElements('open-settings', ...testIds, 'header-back');
 
 test('the palette survives a restart', async () => {
   const device = await launchApp();
@@ -33,7 +33,7 @@ test.each([
       settings: { school, location: createCityLocation(cityName) },
     });
     await changeSetting(settingId, `${settingId}-${option}`);
-    await tapInOrder('open-times');
+    await tapElements('open-times');
     expect(readText(timeId)).toBe(expectedTime);
   },
 );
@@ -52,7 +52,7 @@ test('the app starts with an unreadable setting', async () => {
 
 test('About shows the version and the data credits', async () => {
   await launchApp();
-  await tapInOrder('open-settings', 'open-about');
+  await tapElements('open-settings', 'open-about');
   expect(readText('about-screen')).toMatch(/Version 1\.2\.3.*GeoNames.*NOAA/);
 });
 
@@ -68,7 +68,7 @@ describe.each([
 
   test('Day detail names a holiday', async () => {
     await launchApp({ settings: { mode } });
-    await tapInOrder('day-2027-01-06');
+    await tapElements('day-2027-01-06');
     expect(readText('detail-screen')).toContain(expected.holiday);
   });
 
@@ -82,7 +82,7 @@ describe.each([
   test('Afghan month names replace the Iranian ones', async () => {
     await launchApp({ settings: { mode } });
     await changeSetting('setting-afghan-months');
-    await tapInOrder('day-2027-01-07');
+    await tapElements('day-2027-01-07');
     expect(readText('date-solar')).toBe(expected.afghanDate);
   });
 
@@ -94,7 +94,7 @@ describe.each([
       'adjust-dawn-earlier',
       'header-back',
     );
-    await tapInOrder('open-times');
+    await tapElements('open-times');
     expect(readText('time-dawn')).toBe(expected.dawn);
     expect(readText('adjustments-notice')).toContain(expected.adjustment);
   });
@@ -103,6 +103,6 @@ describe.each([
 test('Fridays are coloured in Persian mode only', async () => {
   await launchApp({ settings: { mode: 'fa' } });
   expect(getCellNumber('2027-01-08')).toHaveStyle(HOLIDAY_STYLE);
-  await tapInOrder('mode-toggle');
+  await tapElements('mode-toggle');
   expect(getCellNumber('2027-01-08')).not.toHaveStyle(HOLIDAY_STYLE);
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, pickCity, readText, tapInOrder } from '../support/app';
+import { launchApp, pickCity, readText, tapElements } from '../support/app';
 import { createCityLocation } from '../support/storedData';
 import { injectFailure } from '../support/testDevice';
 
@@ -13,7 +13,7 @@ async function openTimes(cityName, isoDate, settings) {
     time: `${isoDate}T08:00:00Z`,
     settings: { location: createCityLocation(cityName), ...settings },
   });
-  await tapInOrder('open-times');
+  await tapElements('open-times');
   return device;
 }
 
@@ -23,7 +23,7 @@ test.each([
   ['Longyearbyen', '2027-06-21', '------- ------- 12:59 19:08 ------- ------- ------- -------'],
 ])('lists eight Shia entries for %s on %s', async (cityName, isoDate, expectedTimes) => {
   await openTimes(cityName, isoDate);
-  await tapInOrder('times-school', 'times-school-shia');
+  await tapElements('times-school', 'times-school-shia');
   expect(readColumn()).toBe(expectedTimes);
 });
 
@@ -39,7 +39,7 @@ test.each([
 
 test('a fresh install uses Tehran and the University of Tehran school', async () => {
   await launchApp({ time: '2023-03-07T08:00:00Z' });
-  await tapInOrder('open-times');
+  await tapElements('open-times');
   expect(readColumn()).toBe('05:04 06:27 12:15 15:33 18:04 18:23 19:09 23:33');
 });
 
@@ -75,13 +75,13 @@ test.each([
 
 test('the date picker changes the date', async () => {
   await openTimes('Tehran', '2024-10-15');
-  await tapInOrder('times-date', 'picker-month-next', 'picker-day-2024-11-27');
+  await tapElements('times-date', 'picker-month-next', 'picker-day-2024-11-27');
   expect(readColumn()).toBe('05:24 06:52 11:52 14:33 16:52 17:12 18:01 23:08');
 });
 
 test('a school picked on Times can become the default', async () => {
   await openTimes('Tehran', '2024-06-21');
-  await tapInOrder(
+  await tapElements(
     'times-school',
     'times-school-mwl',
     'make-default-school',
@@ -95,12 +95,12 @@ describe('Day detail', () => {
   beforeEach(() => launchApp({ time: '2015-12-01T08:00:00Z' }));
 
   test("shows the day's times", async () => {
-    await tapInOrder('day-2015-12-14');
+    await tapElements('day-2015-12-14');
     expect(readColumn('detail-time')).toBe('05:36 07:06 11:59 14:34 16:52 17:12 18:03 23:14');
   });
 
   test('opens Times on the same date', async () => {
-    await tapInOrder('day-2015-12-14', 'detail-open-times');
+    await tapElements('day-2015-12-14', 'detail-open-times');
     expect(readText('times-date')).toContain('Monday 14 December 2015');
   });
 });
@@ -108,13 +108,13 @@ describe('Day detail', () => {
 describe('Compare', () => {
   test('adds a column for another school', async () => {
     await openTimes('Vancouver', '2027-06-21');
-    await tapInOrder('compare-toggle', 'compare-school', 'compare-school-mwl');
+    await tapElements('compare-toggle', 'compare-school', 'compare-school-mwl');
     expect(readColumn('compare-time')).toBe('02:45* 05:07 13:14 17:32 21:22 21:22 00:44 01:14');
   });
 
   test('adds a column for another date', async () => {
     await openTimes('Tehran', '2024-06-01');
-    await tapInOrder(
+    await tapElements(
       'compare-toggle',
       'compare-kind-date',
       'compare-date',
@@ -130,7 +130,7 @@ describe('Compare', () => {
     'adds a column for another city in mode %s',
     async (mode, query, expectedSunset, expectedCity) => {
       await openTimes('Tehran', '2027-06-21', { mode });
-      await tapInOrder('compare-toggle', 'compare-kind-location');
+      await tapElements('compare-toggle', 'compare-kind-location');
       await pickCity(query);
       expect(readText('compare-time-sunset')).toBe(expectedSunset);
       expect(readText('location-name')).toBe(expectedCity);
@@ -144,14 +144,14 @@ describe('sharing a day', () => {
     ['fa', /^سه‌شنبه ۱۶ اسفند ۱۴۰۱\n.*\nتهران، .*\n\nاذان صبح ۰۵:۰۴\n/],
   ])('sends the date, location and times in mode %s', async (mode, expectedText) => {
     const device = await openTimes('Tehran', '2023-03-07', { mode });
-    await tapInOrder('share-day');
+    await tapElements('share-day');
     expect(device.sharing.shareText).toHaveBeenCalledWith(expect.stringMatching(expectedText));
   });
 
   test('reports a failure', async () => {
     const device = await openTimes('Tehran', '2023-03-07');
     injectFailure(device.sharing, 'shareText');
-    await tapInOrder('share-day');
+    await tapElements('share-day');
     expect(readText('error-banner')).toContain('Sharing did not open');
   });
 });

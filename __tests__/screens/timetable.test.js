@@ -1,4 +1,4 @@
-import { launchApp, readText, tapInOrder } from '../support/app';
+import { launchApp, readText, tapElements } from '../support/app';
 
 const MARCH_2023 = '2023-03-07T08:00:00Z';
 
@@ -9,7 +9,7 @@ test.each([
   ['fa', 'lunar', 'شعبان ۱۴۴۴'],
 ])('in mode %s, the %s month is %s', async (mode, basis, expectedTitle) => {
   await launchApp({ time: MARCH_2023, settings: { mode } });
-  await tapInOrder('open-times', 'open-timetable', `timetable-basis-${basis}`);
+  await tapElements('open-times', 'open-timetable', `timetable-basis-${basis}`);
   expect(readText('timetable-title')).toBe(expectedTitle);
 });
 
@@ -18,7 +18,7 @@ test.each([
   ['fa', ['۰۵:۰۴', '۰۶:۲۷', '۱۲:۱۵', '۱۸:۰۴', '۱۸:۲۳', '۲۳:۳۳']],
 ])('a row holds the published times in mode %s', async (mode, expectedTimes) => {
   await launchApp({ time: MARCH_2023, settings: { mode } });
-  await tapInOrder('open-times', 'open-timetable', 'timetable-basis-gregorian');
+  await tapElements('open-times', 'open-timetable', 'timetable-basis-gregorian');
   expect(readText('timetable-row-7')).toContain(expectedTimes.join(''));
 });
 
@@ -29,7 +29,7 @@ test.each([
   ['2071-03-20', 'Ramadan 1493'],
 ])('on %s, one tap opens %s', async (isoDate, expectedTitle) => {
   await launchApp({ time: `${isoDate}T08:00:00Z` });
-  await tapInOrder('open-times', 'open-ramadan');
+  await tapElements('open-times', 'open-ramadan');
   expect(readText('timetable-title')).toBe(expectedTitle);
 });
 
@@ -38,7 +38,7 @@ test.each([
   ['fa', /^.+ رمضان \(.*\): اذان صبح /gm],
 ])('sharing Ramadan 1448 sends its 30 days in mode %s', async (mode, linePattern) => {
   const device = await launchApp({ settings: { mode } });
-  await tapInOrder('open-times', 'open-ramadan', 'share-month');
+  await tapElements('open-times', 'open-ramadan', 'share-month');
   const [sharedText] = device.sharing.shareText.mock.lastCall;
   expect(sharedText.match(linePattern)).toHaveLength(30);
 });

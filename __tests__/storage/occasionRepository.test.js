@@ -41,7 +41,7 @@ describe.each([
     originalJson = device.store.entries.get('occasion/broken');
   });
 
-  async function saveDeleteAndReload() {
+  async function changeOtherOccasions() {
     const repository = await loadRepository(device);
     await saveOccasion(repository, createOccasion({ id: 'new' }));
     await repository.deleteOccasion('valid');
@@ -57,12 +57,12 @@ describe.each([
   });
 
   test('the record is never overwritten', async () => {
-    await saveDeleteAndReload();
+    await changeOtherOccasions();
     expect(device.store.entries.get('occasion/broken')).toBe(originalJson);
   });
 
   test('its photo is never deleted', async () => {
-    await saveDeleteAndReload();
+    await changeOtherOccasions();
     expect(await device.photos.listPhotos()).toEqual(['broken.png']);
   });
 });

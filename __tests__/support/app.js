@@ -39,7 +39,7 @@ export async function resumeAppAt(device, time) {
   await advanceTime(0);
 }
 
-export async function tapInOrder(...testIds) {
+export async function tapElements(...testIds) {
   for (const testId of testIds) {
     fireEvent.press(screen.getByTestId(testId));
     await advanceTime(0);
@@ -61,13 +61,13 @@ export const readText = (testId, queryOptions) =>
   collectText(screen.getByTestId(testId, queryOptions)).replace(BIDI_ISOLATES, '');
 
 export async function jumpToMonth(year, month) {
-  await tapInOrder('month-title');
+  await tapElements('month-title');
   await fillFields({ 'jump-year': String(year) });
-  await tapInOrder(`jump-month-${month}`);
+  await tapElements(`jump-month-${month}`);
 }
 
 /** Selects the first search result on the Location screen. */
 export async function pickCity(query) {
   await fillFields({ 'city-search': query });
-  await tapInOrder('city-0');
+  await tapElements('city-0');
 }

@@ -72,12 +72,12 @@ describe('slot allocation', () => {
           ...createOccasionsInMonth(longTermCount, 5),
         ],
       });
-      const countInMonth = (month) =>
+      const countRemindersInMonth = (month) =>
         plan.filter(({ occasion }) => occasion?.month === month).length;
       expect({
-        nearTerm: countInMonth(11),
+        nearTerm: countRemindersInMonth(11),
         alerts: filterAlerts(plan).length,
-        longTerm: countInMonth(5),
+        longTerm: countRemindersInMonth(5),
       }).toEqual(expectedCounts);
     },
   );

@@ -9,7 +9,8 @@ import { AppText, Card, ValueRow } from '../common';
 export function DateCard({ day, caption }) {
   const { getText, getWeekdayName, getLocalizedField, formatDay, formatLunarStatus, bases } =
     useLocale();
-  const { holidays } = useGetDayEvents()(day);
+  const getDayEvents = useGetDayEvents();
+  const { holidays } = getDayEvents(day);
   return (
     <Card isList>
       <View style={styles.heading}>

@@ -24,6 +24,7 @@ export const FeatureTiles = memo(function FeatureTiles() {
       {TILES.map(({ key, route, icon, testID }) => (
         <Touchable
           key={key}
+          label={getText(`month.tiles.${key}`)}
           style={styles.tile}
           onPress={() => navigation.navigate(route)}
           testID={testID}

@@ -23,6 +23,7 @@ export function MonthHeading({ month, onChangeMonth, onPressToday }) {
   const { lunarVariant } = useSettings();
   const { isLargeText, isNarrow } = useTheme();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const title = locale.formatMonth(month.calendar, month);
 
   function handlePick(day) {
     setIsPickerOpen(false);
@@ -43,12 +44,13 @@ export function MonthHeading({ month, onChangeMonth, onPressToday }) {
       <MonthStepper month={month} onChange={onChangeMonth} testID="month">
         <View style={styles.row}>
           <Touchable
+            label={title}
             accessibilityHint={locale.getText('calendar.goToMonth')}
             style={[styles.row, styles.titleButton]}
             onPress={() => setIsPickerOpen(true)}
           >
             <AppText variant={isNarrow ? 'subtitle' : 'title'} isBold testID="month-title">
-              {locale.formatMonth(month.calendar, month)}
+              {title}
             </AppText>
             {!isNarrow && <Icon name="chevron-down" size={16} color="secondary" />}
           </Touchable>

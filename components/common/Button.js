@@ -11,7 +11,7 @@ export function Button({ title, icon, variant = 'outline', style, ...props }) {
   const styles = useStyles();
   const color = CONTENT_COLORS[variant];
   return (
-    <Touchable style={[styles.base, styles[variant], style]} {...props}>
+    <Touchable label={title} style={[styles.base, styles[variant], style]} {...props}>
       {icon && <Icon name={icon} size={18} color={color} />}
       <AppText
         variant={variant === 'pill' ? 'compact' : 'label'}

@@ -8,7 +8,7 @@ import { IconButton } from './IconButton';
 import { Input } from './Input';
 
 export function SearchField({ label, onSearch, testID }) {
-  const { getText, direction } = useLocale();
+  const { getText } = useLocale();
   const [value, setValue] = useState('');
 
   function handleChangeText(text) {
@@ -26,7 +26,7 @@ export function SearchField({ label, onSearch, testID }) {
           enterKeyHint="search"
           autoCorrect={false}
           autoCapitalize="none"
-          style={styles[direction]}
+          style={styles.input}
           onChangeText={handleChangeText}
           testID={testID}
         />
@@ -48,7 +48,6 @@ export function SearchField({ label, onSearch, testID }) {
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center' },
-  ltr: { paddingRight: MIN_TOUCH_SIZE },
-  rtl: { paddingLeft: MIN_TOUCH_SIZE },
+  input: { paddingEnd: MIN_TOUCH_SIZE },
   accessory: { position: 'absolute', end: 0, width: MIN_TOUCH_SIZE, alignItems: 'center' },
 });

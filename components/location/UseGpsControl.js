@@ -9,7 +9,7 @@ export function UseGpsControl({ request, secondaryButton }) {
   const locale = useLocale();
   const { getText } = locale;
   const locationName = formatLocationName(locale, useActiveLocation());
-  const { isSearching, problem, startRequest, acceptApproximate } = request;
+  const { isSearching, problem, startRequest, acceptApproximateFix } = request;
   return (
     <>
       <Columns>
@@ -29,7 +29,7 @@ export function UseGpsControl({ request, secondaryButton }) {
         {problem === 'approximate' && (
           <Button
             title={getText('gps.useApproximate')}
-            onPress={acceptApproximate}
+            onPress={acceptApproximateFix}
             testID="gps-accept-approximate"
           />
         )}

@@ -11,7 +11,7 @@ const ANGLE_RANGES = { heading: [0, 359], pitch: [-90, 90], roll: [-90, 90] };
 const useObservable = ({ addListener, getValue }) => useSyncExternalStore(addListener, getValue);
 
 function SearchParamSelect({ label, name, value, options }) {
-  function reloadWithValue(event) {
+  function applySearchParam(event) {
     const searchParams = new URLSearchParams(window.location.search);
     searchParams.set(name, event.target.value);
     window.location.assign(`?${searchParams}`);
@@ -20,7 +20,7 @@ function SearchParamSelect({ label, name, value, options }) {
   return (
     <label>
       {label}
-      <select value={value} onChange={reloadWithValue}>
+      <select value={value} onChange={applySearchParam}>
         {options.map((option) => (
           <option key={option}>{option}</option>
         ))}

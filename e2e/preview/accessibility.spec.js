@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import { findLayoutFaults } from '../support/layoutFaults';
-import { getVisible, openApp, tapInOrder } from '../support/preview';
+import { getVisibleElement, openApp, tapElements } from '../support/preview';
 import { openCatalogScreen, SCREEN_CATALOG } from '../support/screenCatalog';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -41,10 +41,10 @@ test('the last field and Save are both visible in the space above a keyboard', a
   const keyboardHeight = 253;
   await page.setViewportSize({ width: 320, height: 568 - keyboardHeight });
   await openApp(page);
-  await tapInOrder(page, 'open-occasions', 'add-occasion', 'occasion-note');
+  await tapElements(page, 'open-occasions', 'add-occasion', 'occasion-note');
 
-  await expect(getVisible(page, 'occasion-note')).toBeInViewport({ ratio: 1 });
-  await expect(getVisible(page, 'occasion-save')).toBeInViewport({ ratio: 1 });
+  await expect(getVisibleElement(page, 'occasion-note')).toBeInViewport({ ratio: 1 });
+  await expect(getVisibleElement(page, 'occasion-save')).toBeInViewport({ ratio: 1 });
 });
 
 test('with reduced motion, the dial jumps to a new rotation in one step', async ({ page }) => {
@@ -58,7 +58,7 @@ test('with reduced motion, the dial jumps to a new rotation in one step', async 
     return values;
   });
 
-  await tapInOrder(page, 'north-ref-magnetic');
+  await tapElements(page, 'north-ref-magnetic');
   await page.waitForTimeout(500);
 
   expect(await transforms.evaluate((values) => values.size)).toBe(2);

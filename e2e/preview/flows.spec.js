@@ -1,17 +1,23 @@
 import { expect, test } from '@playwright/test';
 import { createOccasion } from '../../dev/sampleOccasions';
-import { getVisible, openApp, PHOTO_FILE, swipeHorizontally, tapInOrder } from '../support/preview';
+import {
+  getVisibleElement,
+  openApp,
+  PHOTO_FILE,
+  performSwipe,
+  tapElements,
+} from '../support/preview';
 
 const getLeftEdge = async (page, testId) => (await page.getByTestId(testId).boundingBox()).x;
 
 async function createBirthday(page) {
   await openApp(page, { time: '2026-10-01T08:00:00Z' });
   page.on('filechooser', (chooser) => chooser.setFiles(PHOTO_FILE));
-  await tapInOrder(page, 'day-2026-10-02', 'add-occasion', 'occasion-pick-photo');
+  await tapElements(page, 'day-2026-10-02', 'add-occasion', 'occasion-pick-photo');
   await page.getByTestId('draft-photo').waitFor();
   await page.getByTestId('occasion-title').fill('Birthday');
-  await tapInOrder(page, 'occasion-save');
-  await getVisible(page, 'mark-2026-10-02').waitFor();
+  await tapElements(page, 'occasion-save');
+  await getVisibleElement(page, 'mark-2026-10-02').waitFor();
 }
 
 const countStoredPhotos = (page) =>
@@ -22,14 +28,14 @@ test('the mode toggle reverses the grid without a reload', async ({ page }) => {
     (await getLeftEdge(page, 'day-2027-01-05')) - (await getLeftEdge(page, 'day-2027-01-04'));
   await openApp(page);
   expect(await getNextDayOffset()).toBeLessThan(0);
-  await tapInOrder(page, 'mode-toggle');
+  await tapElements(page, 'mode-toggle');
   expect(await getNextDayOffset()).toBeGreaterThan(0);
 });
 
 test('a touch swipe changes the month', async ({ page }) => {
   await openApp(page);
-  await swipeHorizontally(page, { startX: 80, endX: 300, y: 330 });
-  await expect(getVisible(page, 'month-title')).toHaveText('بهمن ۱۴۰۵');
+  await performSwipe(page, { startX: 80, endX: 300, y: 330 });
+  await expect(getVisibleElement(page, 'month-title')).toHaveText('بهمن ۱۴۰۵');
 });
 
 test('a mouse drag changes the month without opening a day', async ({ page }) => {
@@ -38,13 +44,13 @@ test('a mouse drag changes the month without opening a day', async ({ page }) =>
   await page.mouse.down();
   await page.mouse.move(200, 330, { steps: 6 });
   await page.mouse.up();
-  await expect(getVisible(page, 'month-title')).toHaveText('بهمن ۱۴۰۵');
+  await expect(getVisibleElement(page, 'month-title')).toHaveText('بهمن ۱۴۰۵');
 });
 
 test('a photo shows from its mark after a reload, 12 months later', async ({ page }) => {
   await createBirthday(page);
   await page.reload();
-  await tapInOrder(page, ...Array(12).fill('month-next'), 'mark-2027-10-02');
+  await tapElements(page, ...Array(12).fill('month-next'), 'mark-2027-10-02');
   await expect(page.getByTestId('occasion-photo').locator('img')).toHaveJSProperty(
     'naturalWidth',
     216,
@@ -53,8 +59,8 @@ test('a photo shows from its mark after a reload, 12 months later', async ({ pag
 
 test('deleting an occasion removes its mark and its photo', async ({ page }) => {
   await createBirthday(page);
-  await tapInOrder(page, 'mark-2026-10-02', 'occasion-delete', 'confirm-accept');
-  await getVisible(page, 'month-title').waitFor();
+  await tapElements(page, 'mark-2026-10-02', 'occasion-delete', 'confirm-accept');
+  await getVisibleElement(page, 'month-title').waitFor();
   await expect(page.getByTestId('mark-2026-10-02')).toHaveCount(0);
   expect(await countStoredPhotos(page)).toBe(0);
 });
@@ -66,9 +72,9 @@ test('the city list is not loaded until the picker opens', async ({ page }) => {
     (request) => request.resourceType() === 'script' && scriptUrls.push(request.url()),
   );
   await openApp(page);
-  await tapInOrder(page, 'open-times');
+  await tapElements(page, 'open-times');
   expect(scriptUrls).toHaveLength(1);
-  await tapInOrder(page, 'open-location', 'city-1');
+  await tapElements(page, 'open-location', 'city-1');
   expect(scriptUrls).toHaveLength(2);
 });
 
@@ -76,11 +82,11 @@ test('no feature makes an outside request', async ({ page, baseURL }) => {
   const origins = new Set();
   page.on('request', (request) => origins.add(new URL(request.url()).origin));
   await createBirthday(page);
-  await tapInOrder(page, 'open-times', 'open-location', 'use-gps', 'share-day', 'header-back');
+  await tapElements(page, 'open-times', 'open-location', 'use-gps', 'share-day', 'header-back');
   for (const tileId of ['open-compass', 'open-converter', 'open-occasions', 'open-new-year']) {
-    await tapInOrder(page, tileId, 'header-back');
+    await tapElements(page, tileId, 'header-back');
   }
-  await tapInOrder(page, 'open-settings', 'open-about');
+  await tapElements(page, 'open-settings', 'open-about');
   expect([...origins]).toEqual([baseURL]);
 });
 
@@ -94,13 +100,13 @@ test.describe('in a wide window', () => {
 
   test('a sheet stays inside the phone frame', async ({ page }) => {
     await openApp(page);
-    await tapInOrder(page, 'month-title');
+    await tapElements(page, 'month-title');
     expect((await page.getByTestId('sheet').boundingBox()).width).toBe(390);
   });
 
   test('the panel turns the phone', async ({ page }) => {
     await openApp(page, { settings: { mode: 'en' } });
-    await tapInOrder(page, 'open-compass');
+    await tapElements(page, 'open-compass');
     await page.getByRole('slider', { name: 'heading' }).fill('90');
     await expect(page.getByTestId('compass-subtitle')).toHaveText('Facing 90° from magnetic north');
   });
@@ -109,13 +115,13 @@ test.describe('in a wide window', () => {
     await openApp(page, { settings: { mode: 'en' } });
     await page.getByLabel('Scenario').selectOption('interference');
     await page.waitForURL(/interference/);
-    await tapInOrder(page, 'open-compass');
+    await tapElements(page, 'open-compass');
     await expect(page.getByTestId('compass-title')).toHaveText('Magnetic interference');
   });
 
   test('a pending reminder in the panel opens its occasion', async ({ page }) => {
     await openApp(page, { occasions: [createOccasion({ title: 'Sara', day: 29, remind: true })] });
-    await tapInOrder(page, 'mark-2027-01-19', 'enable-notifications', 'header-back');
+    await tapElements(page, 'mark-2027-01-19', 'enable-notifications', 'header-back');
     await page.getByTestId('pending-notifications').getByRole('button').click();
     await expect(page.getByTestId('occasion-view-title')).toHaveText('Sara');
   });

@@ -21,13 +21,14 @@ export async function openApp(
   await page.getByTestId('month-title').waitFor();
 }
 
-export const getVisible = (page, testId) => page.getByTestId(testId).filter({ visible: true });
+export const getVisibleElement = (page, testId) =>
+  page.getByTestId(testId).filter({ visible: true });
 
-export async function tapInOrder(page, ...testIds) {
-  for (const testId of testIds) await getVisible(page, testId).click();
+export async function tapElements(page, ...testIds) {
+  for (const testId of testIds) await getVisibleElement(page, testId).click();
 }
 
-export async function swipeHorizontally(page, { startX, endX, y }) {
+export async function performSwipe(page, { startX, endX, y }) {
   const stepCount = 6;
   const session = await page.context().newCDPSession(page);
   const sendTouch = (type, touchPoints) =>

@@ -1,4 +1,4 @@
-import { swipeHorizontally } from './preview';
+import { performSwipe } from './preview';
 
 const TEXT_SAMPLES = [
   '',
@@ -74,15 +74,15 @@ async function activateControl(page, random) {
 
 /** Performs one tap, text entry, swipe or restart, and returns its description. */
 export async function performRandomAction(page, random) {
-  const roll = random();
-  if (roll < 0.02) {
+  const randomValue = random();
+  if (randomValue < 0.02) {
     await page.reload();
     await page.getByTestId('month-title').waitFor();
     return 'restart';
   }
-  if (roll < 0.07) {
+  if (randomValue < 0.07) {
     const [startX, endX] = random() < 0.5 ? [80, 300] : [300, 80];
-    await swipeHorizontally(page, { startX, endX, y: 330 });
+    await performSwipe(page, { startX, endX, y: 330 });
     return 'swipe';
   }
   return activateControl(page, random);

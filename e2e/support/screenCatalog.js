@@ -1,6 +1,6 @@
 import { createCityLocation } from '../../__tests__/support/storedData';
 import { createOccasion } from '../../dev/sampleOccasions';
-import { openApp, tapInOrder } from './preview';
+import { openApp, tapElements } from './preview';
 
 const TITLES = {
   en: ['Mother’s birthday', 'Our wedding', 'Grandfather'],
@@ -99,7 +99,7 @@ export async function openCatalogScreen(page, name, { mode, palette, fontScale =
     search: `?scenario=${scenario}&fontScale=${fontScale}`,
     time,
   });
-  await tapInOrder(page, ...taps);
+  await tapElements(page, ...taps);
   // Lets sheets fade in, the dial settle and the city list load.
   await page.waitForTimeout(500);
 }

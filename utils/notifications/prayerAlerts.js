@@ -2,7 +2,7 @@ import { MINUTE } from '../../constants/time';
 import { entriesAfter, isObserved, prayerQuery } from '../prayer';
 
 /** Covers all of Ramadan from a single launch, where the platform limit allows. */
-const HORIZON_DAYS = 40;
+const LOOKAHEAD_DAYS = 40;
 
 export const listEnabledAlerts = ({ alerts, school }) =>
   Object.keys(alerts).filter((name) => isObserved(name, school));
@@ -11,7 +11,7 @@ export const listEnabledAlerts = ({ alerts, school }) =>
 export function listPrayerAlerts(settings, now) {
   const { alerts, location } = settings;
   if (location === null || listEnabledAlerts(settings).length === 0) return [];
-  return entriesAfter(prayerQuery(location, settings), now, HORIZON_DAYS)
+  return entriesAfter(prayerQuery(location, settings), now, LOOKAHEAD_DAYS)
     .filter((entry) => entry.name in alerts)
     .map((entry) => ({
       id: `prayer:${entry.name}:${entry.day}`,

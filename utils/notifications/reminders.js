@@ -3,12 +3,12 @@ import { getReminderMinutes, occurrencesBetween } from '../occasions';
 import { instantOf, wallClockAtOffset } from '../zones';
 
 /** One leap year plus the longest lead time, so every occasion has a pending reminder. */
-const HORIZON_DAYS = 366 + 7;
+const LOOKAHEAD_DAYS = 366 + 7;
 const NEAR_TERM_DAYS = 30;
 
 function listOccasionReminders(occasion, today, { lunarVariant, corrections }) {
   const firstDay = nearestBrowsable(today);
-  const lastDay = firstDay + HORIZON_DAYS;
+  const lastDay = firstDay + LOOKAHEAD_DAYS;
   const leadTimes = occasion.remindDaysBefore > 0 ? [occasion.remindDaysBefore, 0] : [0];
   const minuteOfDay = getReminderMinutes(occasion);
   return occurrencesBetween(occasion, firstDay, lastDay, lunarVariant, corrections).flatMap((day) =>
@@ -25,7 +25,7 @@ function listOccasionReminders(occasion, today, { lunarVariant, corrections }) {
 }
 
 /** Adds `time` to the first `limit` candidates after `now`; the rest need no zone lookup. */
-function takeUpcoming(candidates, { now, getOffset, limit }) {
+function takeUpcomingReminders(candidates, { now, getOffset, limit }) {
   const reminders = [];
   for (const candidate of candidates) {
     if (reminders.length >= limit) break;
@@ -47,7 +47,7 @@ export function listReminders({ occasions, settings, now, getOffset, limit }) {
   );
   const longTermCandidates = candidates.slice(nearTermCandidates.length);
   return {
-    nearTerm: takeUpcoming(nearTermCandidates, { now, getOffset, limit }),
-    longTerm: takeUpcoming(longTermCandidates, { now, getOffset, limit }),
+    nearTerm: takeUpcomingReminders(nearTermCandidates, { now, getOffset, limit }),
+    longTerm: takeUpcomingReminders(longTermCandidates, { now, getOffset, limit }),
   };
 }

@@ -1,3 +1,16 @@
+/** Returns the failure count. Sequential, because Android starts a thread for each call. */
+async function runOperations(items, runOperation) {
+  let failureCount = 0;
+  for (const item of items) {
+    try {
+      await runOperation(item);
+    } catch {
+      failureCount += 1;
+    }
+  }
+  return failureCount;
+}
+
 /**
  * Applies a notification plan to the OS. Calls to `applyRequests` must not overlap.
  * @param {import('../../device/interfaces').Notifications} notifications
@@ -29,10 +42,9 @@ export function createNotificationScheduler(notifications) {
     );
 
     // Cancel first, so that the pending count never exceeds the platform limit.
-    const cancelResults = await Promise.allSettled(obsoleteIds.map(cancelRequest));
-    const scheduleResults = await Promise.allSettled(changedRequests.map(scheduleRequest));
-    const results = [...cancelResults, ...scheduleResults];
-    return results.filter(({ status }) => status === 'rejected').length;
+    const cancelFailureCount = await runOperations(obsoleteIds, cancelRequest);
+    const scheduleFailureCount = await runOperations(changedRequests, scheduleRequest);
+    return cancelFailureCount + scheduleFailureCount;
   }
 
   return { applyRequests };

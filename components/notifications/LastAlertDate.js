@@ -5,13 +5,13 @@ import { wallClock } from '../../utils/zones';
 import { AppText } from '../common';
 
 /** States the date of the last pending prayer alert, if there is one. */
-export function AlertHorizonText() {
+export function LastAlertDate() {
   const { getText, formatLongDay } = useLocale();
   const { tz } = useActiveLocation();
   const { lastAlertTime } = useNotifications();
   if (lastAlertTime === null) return null;
   return (
-    <AppText variant="label" color="secondary" testID="alert-horizon">
+    <AppText variant="label" color="secondary" testID="last-alert-date">
       {getText('alerts.scheduledUntil', { date: formatLongDay(wallClock(tz, lastAlertTime).day) })}
     </AppText>
   );
