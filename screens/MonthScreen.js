@@ -41,6 +41,7 @@ export function MonthScreen({ navigation }) {
       endAction={<ModeToggle />}
       actionWidth={MODE_TOGGLE_WIDTH}
       footer={!isLargeText && <FeatureTiles />}
+      isDeferred={false}
       testID="month-screen"
     >
       <MonthCalendar>

@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createSampleOccasions } from '../../dev/sampleOccasions';
-import { launchApp, pickCity, readText, tapElements } from '../support/app';
+import { launchApp, pickCity, readText, tapElements, tapFirstNotification } from '../support/app';
 import { createCityLocation } from '../support/storedData';
 import { listPendingRequests, listPendingTimes } from '../support/testDevice';
 
@@ -73,7 +73,7 @@ test('replanning a full list never exceeds the limit', async () => {
 
 test('a tap opens Times', async () => {
   const device = await launchAppWithAlerts({ dawn: 0 });
-  await act(async () => device.notifications.tapNotification(listPendingRequests(device)[0]));
+  await tapFirstNotification(device);
   expect(screen.getByTestId('times-screen')).toBeOnTheScreen();
 });
 

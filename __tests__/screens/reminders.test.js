@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createOccasion } from '../../dev/sampleOccasions';
 import {
   advanceTime,
@@ -8,6 +8,7 @@ import {
   restartApp,
   resumeAppAt,
   tapElements,
+  tapFirstNotification,
 } from '../support/app';
 import { listPendingRequests, listPendingTimes } from '../support/testDevice';
 
@@ -91,7 +92,7 @@ test('the switch in Settings cancels every notification', async () => {
 
 test('a tap opens the occasion', async () => {
   const device = await launchAppWithReminder();
-  await act(async () => device.notifications.tapNotification(listPendingRequests(device)[0]));
+  await tapFirstNotification(device);
   expect(readText('occasion-view-title')).toBe('Sara');
 });
 

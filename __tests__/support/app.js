@@ -1,10 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { App } from '../../App';
-import { createTestDevice } from './testDevice';
+import { createTestDevice, listPendingRequests } from './testDevice';
 
 /** 16:44 in Tehran on Thursday 17 Dey 1405. */
 const DEFAULT_TIME = '2027-01-07T13:14:00Z';
+const FRAME_MS = 16;
 const BIDI_ISOLATES = /[\u2066-\u2069]/g;
 
 // The preset's ImageLoader mock has an outdated signature, so getSize would throw.
@@ -12,11 +13,16 @@ jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(3
 
 export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
+/** Completes pending promises, then the frame after which a new screen mounts its content. */
+export async function flushUpdates() {
+  await advanceTime(0);
+  await advanceTime(FRAME_MS);
+}
+
 export async function renderApp(device, time = DEFAULT_TIME) {
   jest.useFakeTimers({ now: new Date(time) });
   render(<App device={device} />);
-  await advanceTime(0);
-  await advanceTime(0);
+  await flushUpdates();
 }
 
 /** Starts the app in English unless `settings.mode` says otherwise, and returns its Device. */
@@ -36,13 +42,13 @@ export async function resumeAppAt(device, time) {
   await act(async () => device.appState.setForeground(false));
   jest.setSystemTime(new Date(time));
   await act(async () => device.appState.setForeground(true));
-  await advanceTime(0);
+  await flushUpdates();
 }
 
 export async function tapElements(...testIds) {
   for (const testId of testIds) {
     fireEvent.press(screen.getByTestId(testId));
-    await advanceTime(0);
+    await flushUpdates();
   }
 }
 
@@ -51,7 +57,7 @@ export async function fillFields(textsByTestId) {
   for (const [testId, text] of Object.entries(textsByTestId)) {
     fireEvent.changeText(screen.getByTestId(testId), text);
   }
-  await advanceTime(0);
+  await flushUpdates();
 }
 
 const collectText = (node) =>
@@ -70,4 +76,9 @@ export async function jumpToMonth(year, month) {
 export async function pickCity(query) {
   await fillFields({ 'city-search': query });
   await tapElements('city-0');
+}
+
+export async function tapFirstNotification(device) {
+  await act(async () => device.notifications.tapNotification(listPendingRequests(device)[0]));
+  await flushUpdates();
 }

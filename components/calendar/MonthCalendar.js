@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useClock';
 import { useMonthEvents } from '../../hooks/useDayEvents';
@@ -20,6 +20,8 @@ export function MonthCalendar({ children }) {
   const today = useToday();
   const { month, selectedDay, selectDay, showMonthContaining } = useMonthView();
   const items = useMonthEvents(month);
+  // The list follows the grid in a lower-priority render, which rapid paging can skip.
+  const deferredItems = useDeferredValue(items);
 
   // Compared by identity, so that navigating here twice with the same day selects it twice.
   const [appliedParams, setAppliedParams] = useState(params);
@@ -65,7 +67,7 @@ export function MonthCalendar({ children }) {
         </SwipeArea>
       </Card>
       {children}
-      <MonthEventList items={items} onPressOccasion={openOccasion} />
+      <MonthEventList items={deferredItems} onPressOccasion={openOccasion} />
     </>
   );
 }

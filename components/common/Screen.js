@@ -1,19 +1,21 @@
 import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/themes';
+import { useIsAfterFirstFrame } from '../../hooks/useIsAfterFirstFrame';
 import { createStylesHook } from '../../hooks/useTheme';
 import { Header } from './Header';
 
 /** Rows are keyed by index, so that new data updates them instead of remounting them. */
 const getIndexKey = (_item, index) => String(index);
 
-function ScreenContent({ listProps, children }) {
+function ScreenContent({ listProps, testID, children }) {
   const styles = useStyles();
   const scrollProps = {
     style: styles.fill,
     contentContainerStyle: styles.content,
     keyboardShouldPersistTaps: 'handled',
     tabIndex: 0,
+    testID,
   };
 
   if (!listProps) {
@@ -39,17 +41,24 @@ function ScreenContent({ listProps, children }) {
 /**
  * A header, scrolling content and an optional fixed `footer`. Other props go to the Header.
  * With `listProps`, the content is a FlatList and `children` form its header.
+ * With `isDeferred`, the content mounts one frame after the header, so that the opening
+ * transition runs on the UI thread while the content renders.
  */
-export function Screen({ footer, listProps, testID, children, ...headerProps }) {
+export function Screen({ footer, listProps, isDeferred = true, testID, children, ...headerProps }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const isContentMounted = useIsAfterFirstFrame(isDeferred);
 
   return (
     <View style={[styles.screen, { paddingBottom: bottom }]} testID={testID}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Header {...headerProps} />
-        <ScreenContent listProps={listProps}>{children}</ScreenContent>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {isContentMounted && (
+          <ScreenContent listProps={listProps} testID={`${testID}-content`}>
+            {children}
+          </ScreenContent>
+        )}
+        {isContentMounted && footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );

@@ -10,6 +10,8 @@ const TIMEOUT_PER_STEP_MS = 1000;
 
 /** Runs in the page. */
 async function readAppState() {
+  // A new screen mounts its content after its first frame.
+  await new Promise(requestAnimationFrame);
   const errorSelector = ['error-screen', 'error-banner', 'unreadable-notice']
     .map((testId) => `[data-testid="${testId}"]`)
     .join();
@@ -31,16 +33,9 @@ async function readAppState() {
   };
 }
 
-test(`${STEP_COUNT} random actions cause no error and lose no data`, async ({ page }) => {
-  test.setTimeout(STEP_COUNT * TIMEOUT_PER_STEP_MS);
+/** Asserts after each action that there is no error and no lost record. Returns the actions. */
+async function runRandomActions(page, errors) {
   const random = seedrandom(SEED);
-  const errors = [];
-  page.on('pageerror', (error) => errors.push(error.stack));
-  page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
-  // A restart can destroy the chooser before its file is set.
-  page.on('filechooser', (chooser) => chooser.setFiles(PHOTO_FILE).catch(() => {}));
-  await openApp(page, { occasions: createSampleOccasions(24), search: '?scenario=walking' });
-
   const actions = [];
   let { records: previousRecords } = await page.evaluate(readAppState);
   while (actions.length < STEP_COUNT) {
@@ -59,4 +54,24 @@ test(`${STEP_COUNT} random actions cause no error and lose no data`, async ({ pa
     expect({ errors, faults, lostKeys }, context).toEqual({ errors: [], faults: [], lostKeys: [] });
     previousRecords = records;
   }
+  return actions;
+}
+
+test(`${STEP_COUNT} random actions cause no error and lose no data`, async ({ page }) => {
+  test.setTimeout(STEP_COUNT * TIMEOUT_PER_STEP_MS);
+  const errors = [];
+  page.on('pageerror', (error) => errors.push(error.stack));
+  page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+  // A restart can destroy the chooser before its file is set.
+  page.on('filechooser', (chooser) => chooser.setFiles(PHOTO_FILE).catch(() => {}));
+  await openApp(page, { occasions: createSampleOccasions(24), search: '?scenario=walking' });
+
+  // Outside a step, Playwright's bookkeeping for each call grows with the number of calls.
+  const actions = await test.step('random actions', () => runRandomActions(page, errors));
+
+  const countActions = (prefix) => actions.filter((action) => action.startsWith(prefix)).length;
+  const counts = ['tap', 'type', 'swipe', 'restart', 'tap occasion-save'].map(
+    (prefix) => `${prefix}: ${countActions(prefix)}`,
+  );
+  console.log(`${counts.join(', ')}, distinct: ${new Set(actions).size}`);
 });
