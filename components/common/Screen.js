@@ -30,6 +30,8 @@ function ScreenContent({ listProps, testID, children }) {
       {...scrollProps}
       keyExtractor={getIndexKey}
       windowSize={3}
+      // On Android, clipping detaches a sticky header or a focused field that scrolls out of view.
+      removeClippedSubviews={false}
       ListHeaderComponent={<>{children}</>}
       ListHeaderComponentStyle={[styles.stack, styles.listHeader]}
       ListFooterComponentStyle={[styles.stack, styles.listFooter]}

@@ -57,7 +57,9 @@ export function QiblaCard({ geometry, fix, now, gpsRequest }) {
   }
 
   const locationName = fix ? getText('compass.livePosition') : formatLocationName(locale, location);
-  const sourceText = fix ? formatCoordinates(locale, fix) : formatGpsQuality(locale, location, now);
+  const sourceText = fix
+    ? `${getText('location.coordinates')}: ${formatCoordinates(locale, fix)}`
+    : formatGpsQuality(locale, location, now);
   return (
     <Card style={styles.card} testID="qibla-card">
       <View style={styles.row}>
@@ -79,8 +81,13 @@ export function QiblaCard({ geometry, fix, now, gpsRequest }) {
         </View>
       </View>
       <AppText variant="caption" color="secondary">
-        {locale.joinList([getText(`compass.fromNorth.${northRef}`), sourceText])}
+        {getText(`compass.fromNorth.${northRef}`)}
       </AppText>
+      {sourceText !== '' && (
+        <AppText variant="caption" color="secondary">
+          {sourceText}
+        </AppText>
+      )}
       {fix !== null && location?.kind !== 'gps' && (
         <ChosenLocationBearing location={location} northRef={northRef} now={now} />
       )}

@@ -65,6 +65,14 @@ test('deleting an occasion removes its mark and its photo', async ({ page }) => 
   expect(await countStoredPhotos(page)).toBe(0);
 });
 
+test('the timetable scrolls to its last day under a fixed header row', async ({ page }) => {
+  await openApp(page, { settings: { mode: 'en' } });
+  await tapElements(page, 'open-times', 'open-ramadan', 'timetable-row-5');
+  await page.mouse.wheel(0, 2000);
+  await page.getByTestId('timetable-row-30').scrollIntoViewIfNeeded();
+  await expect(page.getByText('Magh.')).toBeInViewport();
+});
+
 test('the city list is not loaded until the picker opens', async ({ page }) => {
   const scriptUrls = [];
   page.on(
