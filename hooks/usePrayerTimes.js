@@ -4,13 +4,14 @@ import { useNow } from './useClock';
 import { useActiveLocation } from './useLocation';
 import { useSettings } from './useSettings';
 
-/** Returns the prayer-time query for the active location. `school` overrides the default one. */
-export function usePrayerQuery(school) {
-  const settings = useSettings();
+/** Returns the prayer-time query for the active location, by default with the stored school. */
+export function usePrayerQuery(schoolOverride) {
+  const { school: defaultSchool, asrFactor, highLatMethod, adjustments } = useSettings();
   const location = useActiveLocation();
+  const school = schoolOverride ?? defaultSchool;
   return useMemo(
-    () => prayerQuery(location, { ...settings, school: school ?? settings.school }),
-    [location, settings, school],
+    () => prayerQuery(location, { school, asrFactor, highLatMethod, adjustments }),
+    [location, school, asrFactor, highLatMethod, adjustments],
   );
 }
 
