@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { getAnchorDay, getMonthContaining } from '../utils/months';
+import { containsDay, getAnchorDay, getMonthContaining } from '../utils/months';
 import { useToday } from './useClock';
 import { useLocale } from './useLocale';
 
@@ -32,8 +32,7 @@ export function useMonthView() {
   );
 
   function showMonthContaining(day) {
-    const { firstDay, lastDay } = getMonthContaining(primaryCalendar, day);
-    const containsSelectedDay = selectedDay >= firstDay && selectedDay <= lastDay;
+    const containsSelectedDay = containsDay(getMonthContaining(primaryCalendar, day), selectedDay);
     setView({ ...view, anchorDay: containsSelectedDay ? null : day });
   }
 

@@ -59,7 +59,6 @@ export function createDateFormats(locale, { afghanMonthsEnabled, lunarVariant, c
     getWeekdayName,
     formatMonth,
     formatMonthRange,
-    formatDayAndMonth,
     formatDate,
     formatShortDay,
     formatDay,

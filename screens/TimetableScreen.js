@@ -14,7 +14,7 @@ import { calendarOfBasis } from '../utils/calendar';
 import { getMonthContaining, listBrowsableDays } from '../utils/months';
 import { getTimetableTimes } from '../utils/prayer';
 
-const HEADER_ITEM = { day: 'header' };
+const HEADER_ITEM = 'header';
 /** Index 0 is the list's header component, and index 1 is HEADER_ITEM. */
 const STICKY_INDICES = [1];
 

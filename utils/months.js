@@ -15,10 +15,12 @@ export function getAdjacentDay({ firstDay, lastDay }, step) {
   return isBrowsable(day) ? day : null;
 }
 
+export const containsDay = ({ firstDay, lastDay }, day) => day >= firstDay && day <= lastDay;
+
 /** Returns the day to keep visible when the calendar changes: `selectedDay` or the midpoint. */
-export function getAnchorDay({ firstDay, lastDay }, selectedDay) {
-  if (selectedDay >= firstDay && selectedDay <= lastDay) return selectedDay;
-  return nearestBrowsable(Math.floor((firstDay + lastDay) / 2));
+export function getAnchorDay(month, selectedDay) {
+  if (containsDay(month, selectedDay)) return selectedDay;
+  return nearestBrowsable(Math.floor((month.firstDay + month.lastDay) / 2));
 }
 
 export const listBrowsableDays = ({ firstDay, lastDay }) =>

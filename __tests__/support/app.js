@@ -14,7 +14,7 @@ jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(3
 export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 /** Completes pending promises, then the frame after which a new screen mounts its content. */
-export async function flushUpdates() {
+async function flushUpdates() {
   await advanceTime(0);
   await advanceTime(FRAME_MS);
 }

@@ -40,7 +40,6 @@ export function DatePickerSheet({ day, onChange, onClose }) {
             />
           </MonthStepper>
           <MonthGrid
-            month={month}
             items={items}
             selectedDay={day}
             onPressDay={selectDay}

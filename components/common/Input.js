@@ -19,7 +19,6 @@ export function Input({ label, hasError = false, style, ...props }) {
       allowFontScaling={false}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       cursorColor={colors.text}
-      placeholderTextColor={colors.secondary}
       style={[
         styles.input,
         styles[direction],

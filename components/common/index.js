@@ -26,6 +26,7 @@ export * from './ShareButton';
 export * from './Sheet';
 export * from './Stepper';
 export * from './SwitchRow';
+export * from './SystemSettingsButton';
 export * from './TextField';
 export * from './Touchable';
 export * from './ValueRow';

@@ -1,12 +1,10 @@
-import { useDevice } from '../../hooks/useDevice';
 import { useLocale } from '../../hooks/useLocale';
-import { Button, Notice } from '../common';
+import { Button, Notice, SystemSettingsButton } from '../common';
 
 const PROBLEMS_FIXED_IN_SETTINGS = ['denied', 'servicesOff', 'approximate'];
 
 /** Explains a `problem` of `startGpsWatch`. `children` follow the message. */
 export function GpsProblemNotice({ problem, onRetry, children }) {
-  const { system } = useDevice();
   const { getText } = useLocale();
   if (problem === null) return null;
   return (
@@ -18,12 +16,7 @@ export function GpsProblemNotice({ problem, onRetry, children }) {
     >
       {children}
       {PROBLEMS_FIXED_IN_SETTINGS.includes(problem) && (
-        <Button
-          title={getText('common.openSettings')}
-          icon="settings"
-          onPress={() => system.openSettings()}
-          testID="gps-open-settings"
-        />
+        <SystemSettingsButton testID="gps-open-settings" />
       )}
       <Button
         title={getText(problem === 'undetermined' ? 'gps.use' : 'common.retry')}

@@ -1,12 +1,10 @@
-import { useDevice } from '../../hooks/useDevice';
 import { useLocale } from '../../hooks/useLocale';
 import { useNotifications } from '../../hooks/useNotifications';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
-import { Button, Notice } from '../common';
+import { Button, Notice, SystemSettingsButton } from '../common';
 
 /** Explains why notifications cannot be delivered. Without `isRequired`, shows only a denial. */
 export function NotificationAccessNotice({ isRequired }) {
-  const { system } = useDevice();
   const { getText } = useLocale();
   const { permission, requestPermission } = useNotifications();
   const { notificationsEnabled } = useSettings();
@@ -20,11 +18,7 @@ export function NotificationAccessNotice({ isRequired }) {
   if (permission === 'denied') {
     return (
       <Notice message={getText('notifications.denied')} testID="notifications-denied">
-        <Button
-          title={getText('common.openSettings')}
-          icon="settings"
-          onPress={() => system.openSettings()}
-        />
+        <SystemSettingsButton />
       </Notice>
     );
   }
