@@ -1,9 +1,15 @@
+import { memoize } from '../utils/memoize';
+
 const PERSIAN_DIGITS = [...'۰۱۲۳۴۵۶۷۸۹'];
 const SEPARATORS = { fa: { decimal: '٫', group: '٬' }, en: { decimal: '.', group: ',' } };
 const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;
 
+const replaceDigits = (value) => String(value).replace(/\d/g, (digit) => PERSIAN_DIGITS[digit]);
+/** Cached, because a month grid formats the same days and years about 250 times. */
+const formatPersianInteger = memoize(replaceDigits);
+
 const convertToPersianDigits = (value) =>
-  String(value).replace(/\d/g, (digit) => PERSIAN_DIGITS[digit]);
+  Number.isInteger(value) ? formatPersianInteger(value) : replaceDigits(value);
 
 export function createNumberFormats(mode) {
   const isPersian = mode === 'fa';
