@@ -18,9 +18,14 @@ const FONTS = { Vazirmatn_400Regular, Vazirmatn_700Bold, ...Feather.font };
 
 SplashScreen.preventAutoHideAsync();
 
+/** A component of its own, so that a change of settings does not re-render the layout. */
+function GpsLocationRefresher() {
+  useGpsLocationRefresh();
+  return null;
+}
+
 function AppLayout({ children }) {
   const { isDark } = useTheme();
-  useGpsLocationRefresh();
 
   useEffect(() => {
     SplashScreen.hide();
@@ -50,6 +55,7 @@ export function App({ device }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         {isReady && (
           <AppProviders device={device} initialSettings={initialSettings}>
+            <GpsLocationRefresher />
             <AppLayout>
               <AppNavigator />
             </AppLayout>

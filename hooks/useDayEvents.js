@@ -5,7 +5,11 @@ import { range } from '../utils/numbers';
 import { useFindOccasions } from './useOccasions';
 import { useSettings } from './useSettings';
 
-const NO_EVENTS = { holidays: [], occasions: [] };
+const EMPTY_LIST = [];
+const NO_EVENTS = { holidays: EMPTY_LIST, occasions: EMPTY_LIST };
+
+/** Lets a memoized cell without events skip the render that follows a change of occasions. */
+const reuseEmptyList = (list) => (list.length === 0 ? EMPTY_LIST : list);
 
 /** Returns `getDayEvents(day)`, which gives `{ holidays, occasions }` under the current settings. */
 export function useGetDayEvents() {
@@ -15,7 +19,7 @@ export function useGetDayEvents() {
     (day) => {
       if (!isBrowsable(day)) return NO_EVENTS;
       const holidays = holidaysEnabled ? holidaysOn(day, corrections) : [];
-      return { holidays, occasions: findOccasions(day) };
+      return { holidays: reuseEmptyList(holidays), occasions: reuseEmptyList(findOccasions(day)) };
     },
     [holidaysEnabled, corrections, findOccasions],
   );

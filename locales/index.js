@@ -8,7 +8,9 @@ import { createNumberFormats } from './numberFormats';
 import { createTimeFormats } from './timeFormats';
 
 const TRANSLATIONS = { en, fa };
-const i18n = new I18n(TRANSLATIONS);
+const i18n = new I18n();
+// Assigned, because the constructor would deep-copy both languages at start.
+i18n.translations = TRANSLATIONS;
 
 /** Returns the part of a locale that depends on `mode` alone. */
 const getBaseLocale = memoize((mode) => {

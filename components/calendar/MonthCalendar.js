@@ -1,12 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { startTransition, useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useClock';
 import { useMonthEvents } from '../../hooks/useDayEvents';
 import { useDevice } from '../../hooks/useDevice';
 import { useMonthView } from '../../hooks/useMonthView';
 import { getAdjacentDay } from '../../utils/months';
-import { Card } from '../common';
+import { AfterFirstFrame, Card } from '../common';
 import { MonthEventList } from './MonthEventList';
 import { MonthGrid } from './MonthGrid';
 import { MonthHeading } from './MonthHeading';
@@ -32,8 +32,9 @@ export function MonthCalendar({ children }) {
 
   const openDay = useCallback(
     (day) => {
-      selectDay(day);
       navigation.navigate('Day', { day });
+      // Lower priority, because the opening screen covers the grid.
+      startTransition(() => selectDay(day));
     },
     [navigation, selectDay],
   );
@@ -66,8 +67,10 @@ export function MonthCalendar({ children }) {
           />
         </SwipeArea>
       </Card>
-      {children}
-      <MonthEventList items={deferredItems} onPressOccasion={openOccasion} />
+      <AfterFirstFrame>
+        {children}
+        <MonthEventList items={deferredItems} onPressOccasion={openOccasion} />
+      </AfterFirstFrame>
     </>
   );
 }

@@ -51,7 +51,7 @@ export function MonthGrid({ items, selectedDay, onPressDay, onPressMark, testIDP
         {items.map((item, index) => (
           <DayCell
             key={index}
-            item={item}
+            {...item}
             isSelected={item.day === selectedDay}
             isToday={item.day === today}
             isWeekend={weekdayOf(item.day) === weekendDay}

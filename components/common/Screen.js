@@ -1,8 +1,9 @@
+import { Fragment } from 'react';
 import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/themes';
-import { useIsAfterFirstFrame } from '../../hooks/useIsAfterFirstFrame';
 import { createStylesHook } from '../../hooks/useTheme';
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { Header } from './Header';
 
 /** Rows are keyed by index, so that new data updates them instead of remounting them. */
@@ -41,26 +42,35 @@ function ScreenContent({ listProps, testID, children }) {
 }
 
 /**
- * A header, scrolling content and an optional fixed `footer`. Other props go to the Header.
+ * A header, scrolling content and an optional fixed `footer`. Other props go to the Header,
+ * unless `header` replaces it.
  * With `listProps`, the content is a FlatList and `children` form its header.
  * With `isDeferred`, the content mounts one frame after the header, so that the opening
  * transition runs on the UI thread while the content renders.
  */
-export function Screen({ footer, listProps, isDeferred = true, testID, children, ...headerProps }) {
+export function Screen({
+  header,
+  footer,
+  listProps,
+  isDeferred = true,
+  testID,
+  children,
+  ...headerProps
+}) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const isContentMounted = useIsAfterFirstFrame(isDeferred);
+  const Body = isDeferred ? AfterFirstFrame : Fragment;
 
   return (
     <View style={[styles.screen, { paddingBottom: bottom }]} testID={testID}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Header {...headerProps} />
-        {isContentMounted && (
+        {header ?? <Header {...headerProps} />}
+        <Body>
           <ScreenContent listProps={listProps} testID={`${testID}-content`}>
             {children}
           </ScreenContent>
-        )}
-        {isContentMounted && footer && <View style={styles.footer}>{footer}</View>}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Body>
       </KeyboardAvoidingView>
     </View>
   );

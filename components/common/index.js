@@ -1,3 +1,4 @@
+export * from './AfterFirstFrame';
 export * from './AppText';
 export * from './Badge';
 export * from './Button';
