@@ -1,5 +1,6 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { isBlank } from '../utils/typedNumbers';
+import { useSearchResults } from './useSearchResults';
 
 const MAX_RESULT_COUNT = 20;
 const SUGGESTION_COUNT = 10;
@@ -12,10 +13,15 @@ export function useCitySearch(query) {
     import('../utils/cities').then(setCityModule);
   }, []);
 
-  return useMemo(() => {
-    if (cityModule === null) return null;
-    return isBlank(query)
-      ? cityModule.prominentCities(SUGGESTION_COUNT)
-      : cityModule.searchCities(query, MAX_RESULT_COUNT);
-  }, [cityModule, query]);
+  const findCities = useCallback(
+    (text, limit) => {
+      if (cityModule === null) return [];
+      return isBlank(text)
+        ? cityModule.prominentCities(Math.min(limit, SUGGESTION_COUNT))
+        : cityModule.searchCities(text, Math.min(limit, MAX_RESULT_COUNT));
+    },
+    [cityModule],
+  );
+  const cities = useSearchResults(findCities, query);
+  return cityModule && cities;
 }

@@ -5,6 +5,7 @@ import {
   MAX_FONT_SCALE,
   NARROW_SCREEN_WIDTH,
   PALETTES,
+  SPACING,
 } from '../constants/themes';
 import { useDevice } from './useDevice';
 import { useSettings } from './useSettings';
@@ -24,6 +25,8 @@ export function ThemeProvider({ children }) {
       fontScale: Math.min(systemFontScale, MAX_FONT_SCALE),
       isLargeText: systemFontScale > (isNarrow ? 1 : LARGE_FONT_SCALE),
       isNarrow,
+      // The narrow gutter keeps each of the seven day cells at the minimum touch size.
+      gutter: isNarrow ? SPACING.xs : SPACING.md,
     }),
     [palette, systemFontScale, isNarrow],
   );

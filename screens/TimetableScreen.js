@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { BasisPicker } from '../components/calendar/BasisPicker';
 import { MonthStepper } from '../components/calendar/MonthStepper';
-import { AppText, Card, Screen, ShareButton } from '../components/common';
+import { AppText, Card, Screen, ScreenList, ShareButton } from '../components/common';
 import { TimesFootnotes } from '../components/prayer/TimesFootnotes';
 import { TimetableHeader, TimetableRow } from '../components/prayer/TimetableRow';
 import { useToday } from '../hooks/useClock';
@@ -69,31 +69,34 @@ export function TimetableScreen({ route }) {
     <Screen
       title={locale.getText('timetable.title')}
       endAction={<ShareButton createText={createShareText} testID="share-month" />}
-      listProps={{
-        data: [HEADER_ITEM, ...timesByDay],
-        renderItem,
-        stickyHeaderIndices: STICKY_INDICES,
-        initialNumToRender: 14,
-        ListFooterComponent: <TimetableFootnotes timesByDay={timesByDay} />,
-      }}
+      hasList
       testID="timetable-screen"
     >
-      <BasisPicker value={basis} onChange={setBasis} testID="timetable-basis" />
-      <Card isList>
-        <MonthStepper month={month} onChange={setAnchorDay} testID="timetable">
-          <AppText variant="title" isBold isCentered testID="timetable-title">
-            {locale.formatMonth(basis, month)}
-          </AppText>
-          {lunarStatus && (
-            <AppText variant="caption" isCentered testID="timetable-status">
-              {lunarStatus}
+      <ScreenList
+        data={[HEADER_ITEM, ...timesByDay]}
+        renderItem={renderItem}
+        stickyHeaderIndices={STICKY_INDICES}
+        initialNumToRender={13}
+        ListFooterComponent={<TimetableFootnotes timesByDay={timesByDay} />}
+        testID="timetable-screen-content"
+      >
+        <BasisPicker value={basis} onChange={setBasis} testID="timetable-basis" />
+        <Card isList>
+          <MonthStepper month={month} onChange={setAnchorDay} testID="timetable">
+            <AppText variant="title" isBold isCentered testID="timetable-title">
+              {locale.formatMonth(basis, month)}
             </AppText>
-          )}
-        </MonthStepper>
-        <AppText variant="caption" color="secondary" isCentered testID="timetable-source">
-          {formatTimesSource(locale, location, timesByDay)}
-        </AppText>
-      </Card>
+            {lunarStatus && (
+              <AppText variant="caption" isCentered testID="timetable-status">
+                {lunarStatus}
+              </AppText>
+            )}
+          </MonthStepper>
+          <AppText variant="caption" color="secondary" isCentered testID="timetable-source">
+            {formatTimesSource(locale, location, timesByDay)}
+          </AppText>
+        </Card>
+      </ScreenList>
     </Screen>
   );
 }

@@ -1,57 +1,22 @@
 import { Fragment } from 'react';
-import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/themes';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AfterFirstFrame } from './AfterFirstFrame';
 import { Header } from './Header';
-
-/** Rows are keyed by index, so that new data updates them instead of remounting them. */
-const getIndexKey = (_item, index) => String(index);
-
-function ScreenContent({ listProps, testID, children }) {
-  const styles = useStyles();
-  const scrollProps = {
-    style: styles.fill,
-    contentContainerStyle: styles.content,
-    keyboardShouldPersistTaps: 'handled',
-    tabIndex: 0,
-    testID,
-  };
-
-  if (!listProps) {
-    return (
-      <ScrollView {...scrollProps} contentContainerStyle={[styles.content, styles.stack]}>
-        {children}
-      </ScrollView>
-    );
-  }
-  return (
-    <FlatList
-      {...scrollProps}
-      keyExtractor={getIndexKey}
-      windowSize={3}
-      // On Android, clipping detaches a sticky header or a focused field that scrolls out of view.
-      removeClippedSubviews={false}
-      ListHeaderComponent={<>{children}</>}
-      ListHeaderComponentStyle={[styles.stack, styles.listHeader]}
-      ListFooterComponentStyle={[styles.stack, styles.listFooter]}
-      {...listProps}
-    />
-  );
-}
+import { ScreenScrollView } from './ScreenContent';
 
 /**
- * A header, scrolling content and an optional fixed `footer`. Other props go to the Header,
- * unless `header` replaces it.
- * With `listProps`, the content is a FlatList and `children` form its header.
+ * A header, scrolling `children` and an optional fixed `footer`. Other props go to the Header,
+ * unless `header` replaces it. With `hasList`, `children` render a ScreenList, which scrolls itself.
  * With `isDeferred`, the content mounts one frame after the header, so that the opening
  * transition runs on the UI thread while the content renders.
  */
 export function Screen({
   header,
   footer,
-  listProps,
+  hasList = false,
   isDeferred = true,
   testID,
   children,
@@ -66,9 +31,11 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header ?? <Header {...headerProps} />}
         <Body>
-          <ScreenContent listProps={listProps} testID={`${testID}-content`}>
-            {children}
-          </ScreenContent>
+          {hasList ? (
+            children
+          ) : (
+            <ScreenScrollView testID={`${testID}-content`}>{children}</ScreenScrollView>
+          )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </Body>
       </KeyboardAvoidingView>
@@ -76,16 +43,8 @@ export function Screen({
   );
 }
 
-const useStyles = createStylesHook(({ colors, isNarrow }) => {
-  // The narrow gutter keeps each of the seven day cells at the minimum touch size.
-  const gutter = isNarrow ? SPACING.xs : SPACING.md;
-  return {
-    screen: { flex: 1, backgroundColor: colors.page },
-    fill: { flex: 1 },
-    content: { paddingHorizontal: gutter, paddingVertical: SPACING.md },
-    stack: { gap: SPACING.md },
-    listFooter: { marginTop: SPACING.md },
-    listHeader: { marginBottom: SPACING.sm },
-    footer: { paddingHorizontal: gutter, paddingVertical: SPACING.sm, gap: SPACING.sm },
-  };
-});
+const useStyles = createStylesHook(({ colors, gutter }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  footer: { paddingHorizontal: gutter, paddingVertical: SPACING.sm, gap: SPACING.sm },
+}));

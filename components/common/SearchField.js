@@ -1,4 +1,4 @@
-import { startTransition, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/themes';
 import { useLocale } from '../../hooks/useLocale';
@@ -7,16 +7,20 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
-export function SearchField({ label, onSearch, testID }) {
+const SearchAccessory = memo(function SearchAccessory({ isEmpty, onChangeText }) {
   const { getText } = useLocale();
-  const [value, setValue] = useState('');
+  return (
+    <View style={styles.accessory}>
+      {isEmpty ? (
+        <Icon name="search" color="secondary" />
+      ) : (
+        <IconButton icon="x" label={getText('common.clear')} onPress={() => onChangeText('')} />
+      )}
+    </View>
+  );
+});
 
-  function handleChangeText(text) {
-    setValue(text);
-    // The results render in a transition, which the next keystroke can interrupt.
-    startTransition(() => onSearch(text));
-  }
-
+export const SearchField = memo(function SearchField({ label, value, onChangeText, testID }) {
   return (
     <Field label={label}>
       <View style={styles.container}>
@@ -27,24 +31,14 @@ export function SearchField({ label, onSearch, testID }) {
           autoCorrect={false}
           autoCapitalize="none"
           style={styles.input}
-          onChangeText={handleChangeText}
+          onChangeText={onChangeText}
           testID={testID}
         />
-        <View style={styles.accessory}>
-          {value === '' ? (
-            <Icon name="search" color="secondary" />
-          ) : (
-            <IconButton
-              icon="x"
-              label={getText('common.clear')}
-              onPress={() => handleChangeText('')}
-            />
-          )}
-        </View>
+        <SearchAccessory isEmpty={value === ''} onChangeText={onChangeText} />
       </View>
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center' },

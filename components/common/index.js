@@ -20,6 +20,7 @@ export * from './ListRow';
 export * from './Notice';
 export * from './RadioGroup';
 export * from './Screen';
+export * from './ScreenContent';
 export * from './SearchField';
 export * from './SectionTitle';
 export * from './Select';

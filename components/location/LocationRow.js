@@ -1,18 +1,20 @@
+import { memo } from 'react';
 import { RADIUS, SPACING } from '../../constants/themes';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText, Touchable } from '../common';
 
-export function LocationRow({ name, detail, ...props }) {
+/** Passes `item`, a city or a location, to `onSelect`. */
+export const LocationRow = memo(function LocationRow({ item, name, detail, onSelect, testID }) {
   const styles = useStyles();
   return (
-    <Touchable style={styles.row} {...props}>
+    <Touchable style={styles.row} onPress={() => onSelect(item)} testID={testID}>
       <AppText isBold>{name}</AppText>
       <AppText variant="caption" color="secondary">
         {detail}
       </AppText>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: {

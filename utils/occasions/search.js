@@ -9,8 +9,13 @@ function getSearchKey(occasion) {
   return searchKeyCache.get(occasion);
 }
 
-/** Returns a predicate that is true if an occasion's title contains every word of `query`. */
-export function createTitleMatcher(query) {
+/** Returns the first `limit` of `items` whose `occasion.title` contains every word of `query`. */
+export function searchByTitle(items, query, limit) {
   const words = foldedWords(query);
-  return (occasion) => words.every((word) => getSearchKey(occasion).includes(word));
+  const matches = [];
+  for (const item of items) {
+    if (matches.length === limit) break;
+    if (words.every((word) => getSearchKey(item.occasion).includes(word))) matches.push(item);
+  }
+  return matches;
 }
