@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { startTransition, useCallback, useState, useSyncExternalStore } from 'react';
 import { useDevice } from './useDevice';
 
 export function useIsForeground() {
@@ -9,7 +9,17 @@ export function useIsForeground() {
 
 /** True while the calling screen has focus and the app is in the foreground. */
 export function useIsScreenActive() {
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
+  const [isFocused, setIsFocused] = useState(() => navigation.isFocused());
   const isForeground = useIsForeground();
+
+  useFocusEffect(
+    useCallback(() => {
+      setIsFocused(true);
+      // Unlike useIsFocused, this lets the next screen paint before this one re-renders.
+      return () => startTransition(() => setIsFocused(false));
+    }, []),
+  );
+
   return isFocused && isForeground;
 }

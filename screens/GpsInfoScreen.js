@@ -69,7 +69,7 @@ function addDeclination(fix, time) {
   return { ...fix, declination };
 }
 
-export function GpsInfoScreen() {
+function GpsReadings() {
   const { clock } = useDevice();
   const locale = useLocale();
   const { getText } = locale;
@@ -82,7 +82,7 @@ export function GpsInfoScreen() {
   }, [requestAccess]);
 
   return (
-    <Screen title={getText('gps.title')} testID="gps-info-screen">
+    <>
       <GpsProblemNotice problem={problem} onRetry={requestAccess} />
       {fix === null && problem === null && <Notice message={getText('gps.searching')} />}
       <Card isList>
@@ -100,6 +100,15 @@ export function GpsInfoScreen() {
         ))}
       </Card>
       {isMagneticModelOutdated(now) && <Notice message={getText('gps.modelOutdated')} />}
+    </>
+  );
+}
+
+export function GpsInfoScreen() {
+  const { getText } = useLocale();
+  return (
+    <Screen title={getText('gps.title')} testID="gps-info-screen">
+      <GpsReadings />
     </Screen>
   );
 }
