@@ -9,9 +9,8 @@ import { useToday } from '../hooks/useClock';
 import { useDevice } from '../hooks/useDevice';
 import { useLocale } from '../hooks/useLocale';
 import { useActiveLocation } from '../hooks/useLocation';
-import { vernalEquinox } from '../utils/astronomy';
 import { nowruzDay } from '../utils/calendar';
-import { listUpcomingNewYears } from '../utils/newYear';
+import { getNewYearTime, listUpcomingNewYears } from '../utils/newYear';
 import { parseWholeNumber } from '../utils/typedNumbers';
 import { roundToMinute, wallClock } from '../utils/zones';
 
@@ -21,7 +20,7 @@ const AMBIGUOUS_HOUR_KEYS = { 0: 'newYear.afterMidnight', 12: 'newYear.afterNoon
 function NewYearMoment({ year }) {
   const { getText, formatTime, formatLongDay, formatDay } = useLocale();
   const { tz } = useActiveLocation();
-  const { day, minutes, offset } = wallClock(tz, roundToMinute(vernalEquinox(year)));
+  const { day, minutes, offset } = wallClock(tz, roundToMinute(getNewYearTime(year)));
   const hourKey = AMBIGUOUS_HOUR_KEYS[Math.floor(minutes / 60)];
   return (
     <>

@@ -1,7 +1,10 @@
 import { LAST_YEAR } from '../constants/calendars';
 import { vernalEquinox } from './astronomy';
 import { fromDay } from './calendar';
+import { memoize } from './memoize';
 import { range } from './numbers';
+
+export const getNewYearTime = memoize(vernalEquinox);
 
 /**
  * Returns `{ year, time }` for each equinox that can be the next one on `today`. There are three,
@@ -10,5 +13,5 @@ import { range } from './numbers';
 export function listUpcomingNewYears(today) {
   const currentYear = fromDay('solar', today).year;
   const years = range(currentYear, Math.min(currentYear + 2, LAST_YEAR));
-  return years.map((year) => ({ year, time: vernalEquinox(year) }));
+  return years.map((year) => ({ year, time: getNewYearTime(year) }));
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/themes';
 import { DAY, HOUR, MINUTE, SECOND } from '../../constants/time';
@@ -20,8 +19,7 @@ export function NewYearCountdown() {
   const { getText, localizeDigits } = useLocale();
   const now = useNow(SECOND);
   const today = useToday();
-  const newYears = useMemo(() => listUpcomingNewYears(today), [today]);
-  const next = newYears.find(({ time }) => time > now);
+  const next = listUpcomingNewYears(today).find(({ time }) => time > now);
   if (!next) return null;
 
   return (
