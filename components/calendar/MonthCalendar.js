@@ -67,8 +67,9 @@ export function MonthCalendar({ children }) {
           />
         </SwipeArea>
       </Card>
-      <AfterFirstFrame>
-        {children}
+      <AfterFirstFrame>{children}</AfterFirstFrame>
+      {/* Keyed, so that a mode toggle does not first translate the list of the previous month. */}
+      <AfterFirstFrame key={month.calendar}>
         <MonthEventList items={deferredItems} onPressOccasion={openOccasion} />
       </AfterFirstFrame>
     </>
