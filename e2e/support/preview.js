@@ -6,17 +6,21 @@ export const PHOTO_FILE = path.join(__dirname, '../../assets/images/logo.png');
 /** 16:44 in Tehran on Thursday 17 Dey 1405. */
 const DEFAULT_TIME = '2027-01-07T13:14:00Z';
 
+export async function seedStorage(page, { settings, occasions }) {
+  await page.addInitScript((valuesByKey) => {
+    // The script also runs on each reload, which must keep what the app has stored.
+    if (localStorage.length > 0) return;
+    for (const key in valuesByKey) localStorage.setItem(key, valuesByKey[key]);
+  }, createStoredValues({ settings, occasions }));
+}
+
 /** Opens the preview with seeded storage. A `time` of null leaves the real clock in use. */
 export async function openApp(
   page,
   { settings, occasions, search = '', time = DEFAULT_TIME } = {},
 ) {
   if (time !== null) await page.clock.install({ time });
-  await page.addInitScript((valuesByKey) => {
-    // The script also runs on each reload, which must keep what the app has stored.
-    if (localStorage.length > 0) return;
-    for (const key in valuesByKey) localStorage.setItem(key, valuesByKey[key]);
-  }, createStoredValues({ settings, occasions }));
+  await seedStorage(page, { settings, occasions });
   await page.goto(`/${search}`);
   await page.getByTestId('month-title').waitFor();
 }
