@@ -1,7 +1,5 @@
-import { Vazirmatn_400Regular } from '@expo-google-fonts/vazirmatn/400Regular';
-import { Vazirmatn_700Bold } from '@expo-google-fonts/vazirmatn/700Bold';
-import Feather from '@expo/vector-icons/Feather';
-import { useFonts } from 'expo-font';
+// First, so that the fonts load while the other modules are evaluated.
+import { fontsPromise } from './fonts';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
@@ -13,8 +11,6 @@ import { useGpsLocationRefresh } from './hooks/useGpsLocation';
 import { useTheme } from './hooks/useTheme';
 import { AppNavigator } from './navigation/AppNavigator';
 import { loadSettings } from './storage/settings';
-
-const FONTS = { Vazirmatn_400Regular, Vazirmatn_700Bold, ...Feather.font };
 
 SplashScreen.preventAutoHideAsync();
 
@@ -42,18 +38,18 @@ function AppLayout({ children }) {
 
 /** @param {{ device: import('./device/interfaces').Device }} props */
 export function App({ device }) {
-  const [areFontsLoaded, fontError] = useFonts(FONTS);
   const [initialSettings, setInitialSettings] = useState(null);
 
   useEffect(() => {
-    loadSettings(device.store).then(setInitialSettings);
+    Promise.all([loadSettings(device.store), fontsPromise]).then(([settings]) =>
+      setInitialSettings(settings),
+    );
   }, [device]);
 
-  const isReady = initialSettings !== null && (areFontsLoaded || fontError !== null);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        {isReady && (
+        {initialSettings && (
           <AppProviders device={device} initialSettings={initialSettings}>
             <GpsLocationRefresher />
             <AppLayout>

@@ -51,7 +51,7 @@ module.exports = defineConfig([
           zones: [
             ...layerZones,
             { target: 'device', from: [...LAYERS.slice(0, -2).flat(), ...TOOLING_DIRECTORIES] },
-            { target: 'App.js', from: ['device', ...TOOLING_DIRECTORIES] },
+            { target: ['App.js', 'fonts.js'], from: ['device', ...TOOLING_DIRECTORIES] },
             { target: 'index.js', from: TOOLING_DIRECTORIES },
           ],
         },
@@ -64,7 +64,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['App.js', ...createGlobs(LAYERS.flat())],
+    files: ['App.js', 'fonts.js', ...createGlobs(LAYERS.flat())],
     rules: {
       'no-restricted-imports': [
         'error',

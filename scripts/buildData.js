@@ -3,6 +3,7 @@ import path from 'node:path';
 
 // In this order, and loaded one at a time: later builders use engines that read earlier files.
 const DATA_FILES = [
+  'zoneNames',
   'solarTerms',
   'solarYearStarts',
   'ummAlQuraMonths',

@@ -1,22 +1,23 @@
-import moment from 'moment-timezone';
+import zoneNames from '../assets/data/zoneNames.json';
 import { DAY, MINUTE } from '../constants/time';
 
 const zonesByName = new Map();
 
-function zoneNamed(tz) {
+function getZone(tz) {
   let zone = zonesByName.get(tz);
   if (!zone) {
-    zone = moment.tz.zone(tz);
+    // Required here, because unpacking the library would delay the app's first frame.
+    zone = require('moment-timezone').tz.zone(tz);
     if (!zone) throw new RangeError(`Unknown time zone: ${tz}`);
     zonesByName.set(tz, zone);
   }
   return zone;
 }
 
-export const isKnownZone = (tz) => moment.tz.zone(tz) !== null;
+export const isKnownZone = (tz) => zoneNames.includes(tz?.toLowerCase());
 
 /** Minutes east of UTC, from the bundled zone data and never the phone's. */
-export const offsetMinutes = (tz, time) => 0 - zoneNamed(tz).utcOffset(time);
+export const offsetMinutes = (tz, time) => 0 - getZone(tz).utcOffset(time);
 
 /** The day, and the whole minutes since its midnight, on a clock `offset` minutes east of UTC. */
 export function wallClockAtOffset(offset, time) {

@@ -1,11 +1,20 @@
-import bundledSamples from '../../assets/data/sunSamples.json';
 import { DAY } from '../../constants/time';
 import { toRadians, TURN } from '../angles';
 import { SAMPLE_DAYS, sampleSun, SINE_UNIT } from './sunSampling';
 
 const RADIANS_PER_SAMPLE = SAMPLE_DAYS * TURN;
 const MEAN_TIME_PER_RADIAN = DAY / TURN;
-const LAST_BUNDLED_SAMPLE = bundledSamples.first + bundledSamples.equationOfTime.length - 1;
+
+let bundledSamples;
+
+/** Returns a table that covers `sample` - 1 to `sample` + 2. */
+function getSamplesAround(sample) {
+  // Required here, because the app's first frame needs no prayer time.
+  bundledSamples ??= require('../../assets/data/sunSamples.json');
+  const index = sample - bundledSamples.first;
+  const isBundled = index > 0 && index + 2 < bundledSamples.equationOfTime.length;
+  return isBundled ? bundledSamples : sampleSun(sample - 1, sample + 2);
+}
 
 /** The parabola, in hour angle, that follows the cubic through four samples at one point. */
 function parabolaAt(values, index, fraction, unit) {
@@ -32,8 +41,7 @@ export function sunTrack(lat, lon, time) {
   const meanNoon = Math.round(time / DAY - noonFraction) + noonFraction;
   const sample = Math.floor(meanNoon / SAMPLE_DAYS);
   const fraction = meanNoon / SAMPLE_DAYS - sample;
-  const isBundled = sample > bundledSamples.first && sample + 2 <= LAST_BUNDLED_SAMPLE;
-  const samples = isBundled ? bundledSamples : sampleSun(sample - 1, sample + 2);
+  const samples = getSamplesAround(sample);
   const index = sample - samples.first;
 
   const equation = parabolaAt(samples.equationOfTime, index, fraction, 1);
