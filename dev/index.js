@@ -17,5 +17,5 @@ const options = {
 const device = createPreviewDevice(options);
 
 registerRootComponent(() => <App device={device} />);
-requestIdleCallback(() => mountPanel({ device, options, eventLog }));
+mountPanel({ device, options, eventLog });
 cancelClickAfterDrag(document.body);

@@ -108,8 +108,14 @@ function Panel({ device, options, eventLog }) {
   );
 }
 
-/** Mounts the panel as a sibling of the body, which is the phone frame. */
+/** Once the window is wide enough, mounts the panel beside the body, which is the phone frame. */
 export function mountPanel(props) {
-  const container = document.documentElement.appendChild(document.createElement('div'));
-  createRoot(container).render(<Panel {...props} />);
+  function renderPanel() {
+    const container = document.documentElement.appendChild(document.createElement('div'));
+    createRoot(container).render(<Panel {...props} />);
+  }
+
+  const widthQuery = window.matchMedia(`(min-width: ${MIN_WINDOW_WIDTH}px)`);
+  if (widthQuery.matches) renderPanel();
+  else widthQuery.addEventListener('change', renderPanel, { once: true });
 }
