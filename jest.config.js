@@ -3,7 +3,7 @@ const PLAIN_MODULES = '{utils,storage,locales,project}';
 const phoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/__tests__/{screens,device}/**/*.test.js'],
+  testMatch: ['<rootDir>/__tests__/{screens,hooks,device}/**/*.test.js'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpScreens.js'],

@@ -235,3 +235,10 @@ describe('the sensors and the GPS stop', () => {
     expect(countListeners(device)).toBe(0);
   });
 });
+
+test('the sensors and the GPS restart on return from another screen', async () => {
+  const device = await openCompass({ scenario: 'walking' });
+  await tapElements('open-gps-info', 'header-back');
+  await advanceTime(1000);
+  expect(countListeners(device)).toBe(2);
+});

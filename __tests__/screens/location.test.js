@@ -40,6 +40,14 @@ describe('city search', () => {
     expect(readText('city-0')).toBe('ShirazFars, Iran');
   });
 
+  test('a common prefix lists 20 cities', async () => {
+    await openPicker();
+    await fillFields({ 'city-search': 'sant' });
+    const rows = screen.getAllByTestId(/^city-\d/);
+    expect(rows).toHaveLength(20);
+    rows.forEach((row) => expect(row).toHaveTextContent(/^Sant/));
+  });
+
   test('a query without matches says so', async () => {
     await openPicker();
     await fillFields({ 'city-search': 'qqqq' });

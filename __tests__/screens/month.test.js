@@ -49,6 +49,13 @@ describe('mode toggle', () => {
     replacement.restore();
   });
 
+  test("lists the new month's events", async () => {
+    // 2 Bahman is 22 January: outside Dey, and inside January.
+    await launchApp({ ...PERSIAN, occasions: [createOccasion({ month: 11, day: 2 })] });
+    await tapElements('mode-toggle');
+    expect(readText('month-events')).toContain('22 JanuaryBirthday');
+  });
+
   test('keeps the selected day in view', async () => {
     await launchApp(PERSIAN);
     await tapElements('day-2026-12-23', 'header-back', 'mode-toggle');

@@ -170,6 +170,16 @@ describe('Occasions screen', () => {
     expect(screen.getAllByTestId('occasion-item')).toHaveLength(1);
   });
 
+  test('a search lists every match', async () => {
+    // Every third sample is a birthday.
+    await launchApp({ occasions: createSampleOccasions(21) });
+    await tapElements('open-occasions');
+    await fillFields({ 'occasion-search': 'birth' });
+    const items = screen.getAllByTestId('occasion-item');
+    expect(items).toHaveLength(7);
+    items.forEach((item) => expect(item).toHaveTextContent(/Birthday/));
+  });
+
   test('has an empty state', async () => {
     await launchApp();
     await tapElements('open-occasions');

@@ -1,4 +1,4 @@
-import { instantOf, offsetMinutes, wallClock } from '../../utils/zones';
+import { instantOf, isKnownZone, offsetMinutes, wallClock } from '../../utils/zones';
 import { dayOf } from '../support/days';
 
 test.each([
@@ -11,6 +11,16 @@ test.each([
   ['Europe/London', '2027-01-07', 0],
 ])('%s on %s is %i minutes east', (tz, iso, minutes) => {
   expect(offsetMinutes(tz, Date.parse(iso))).toBe(minutes);
+});
+
+test.each([
+  ['Asia/Tehran', true],
+  ['asia/tehran', true],
+  ['Asia/Calcutta', true],
+  ['GMT+03:30', false],
+  [undefined, false],
+])('isKnownZone(%j) is %s', (tz, expected) => {
+  expect(isKnownZone(tz)).toBe(expected);
 });
 
 test('a wall clock can be on the next day', () => {

@@ -86,6 +86,12 @@ test('the city list is not loaded until the picker opens', async ({ page }) => {
   expect(scriptUrls).toHaveLength(2);
 });
 
+test('the app starts if the fonts fail to load', async ({ page }) => {
+  await page.route('**/*.ttf', (route) => route.abort());
+  await openApp(page);
+  await expect(page.getByTestId('month-title')).toHaveText('دی ۱۴۰۵');
+});
+
 test('no feature makes an outside request', async ({ page, baseURL }) => {
   const origins = new Set();
   page.on('request', (request) => origins.add(new URL(request.url()).origin));
