@@ -1,18 +1,13 @@
 import zoneNames from '../assets/data/zoneNames.json';
 import { DAY, MINUTE } from '../constants/time';
+import { memoize } from './memoize';
 
-const zonesByName = new Map();
-
-function getZone(tz) {
-  let zone = zonesByName.get(tz);
-  if (!zone) {
-    // Required here, because unpacking the library would delay the app's first frame.
-    zone = require('moment-timezone').tz.zone(tz);
-    if (!zone) throw new RangeError(`Unknown time zone: ${tz}`);
-    zonesByName.set(tz, zone);
-  }
+const getZone = memoize((tz) => {
+  // Required here, because unpacking the library would delay the app's first frame.
+  const zone = require('moment-timezone').tz.zone(tz);
+  if (!zone) throw new RangeError(`Unknown time zone: ${tz}`);
   return zone;
-}
+});
 
 export const isKnownZone = (tz) => zoneNames.includes(tz?.toLowerCase());
 

@@ -11,16 +11,22 @@ import { OccasionMark } from '../occasions/OccasionMark';
 export const CELL_WIDTH_PERCENT = 14.28;
 const MARK_TARGET_SIZE = 24;
 
-/** Returns `{ number, date }` texts for `day` in each basis, the primary one first. */
-const listDateTexts = (locale, day) =>
-  locale.bases.map((basis) => {
-    const date = locale.getDate(day, basis);
-    return {
-      // The Gregorian number keeps Latin digits, which tells it from the lunar one in Persian.
-      number: basis === 'gregorian' ? String(date.day) : locale.localizeDigits(date.day),
-      date: locale.formatDate(basis, date),
-    };
+/** The Gregorian number keeps Latin digits, which tells it from the lunar one in Persian. */
+const listSecondaryNumbers = (locale, day) =>
+  locale.secondaryBases.map((basis) => {
+    const dayOfMonth = locale.getDate(day, basis).day;
+    return basis === 'gregorian' ? dayOfMonth : locale.localizeDigits(dayOfMonth);
   });
+
+const formatCellLabel = (locale, { day, holidays, isToday, occasionTitles }) =>
+  locale.joinList([
+    isToday && locale.getText('common.today'),
+    locale.formatLongDay(day),
+    ...locale.secondaryBases.map((basis) => locale.formatDay(day, basis)),
+    holidays.length > 0 && locale.getText('calendar.holiday'),
+    ...holidays.map((holiday) => locale.getLocalizedField(holiday, 'name')),
+    occasionTitles,
+  ]);
 
 export const DayCell = memo(function DayCell({
   day,
@@ -36,23 +42,14 @@ export const DayCell = memo(function DayCell({
   const styles = useStyles();
   const locale = useLocale();
   const { isLargeText } = useTheme();
-  const [primary, ...secondaries] = listDateTexts(locale, day);
   const isHoliday = holidays.length > 0;
   const numberColor = isHoliday || isWeekend ? 'holiday' : 'text';
   const occasionTitles = locale.joinList(occasions.map(({ title }) => title));
-  const label = locale.joinList([
-    isToday && locale.getText('common.today'),
-    `${locale.getWeekdayName(day)} ${primary.date}`,
-    ...secondaries.map(({ date }) => date),
-    isHoliday && locale.getText('calendar.holiday'),
-    ...holidays.map((holiday) => locale.getLocalizedField(holiday, 'name')),
-    occasionTitles,
-  ]);
 
   return (
     <>
       <Touchable
-        label={label}
+        label={formatCellLabel(locale, { day, holidays, isToday, occasionTitles })}
         accessibilityState={{ selected: isSelected }}
         disabled={!isBrowsable(day)}
         style={[styles.cell, isSelected && styles.selected]}
@@ -65,10 +62,10 @@ export const DayCell = memo(function DayCell({
           isBold
           isCentered
         >
-          {primary.number}
+          {locale.localizeDigits(locale.getDate(day).day)}
         </AppText>
         <AppText variant="gridSecondary" color={isSelected ? 'onSelected' : 'secondary'} isCentered>
-          {secondaries.map(({ number }) => number).join(isLargeText ? '\n' : '  ')}
+          {listSecondaryNumbers(locale, day).join(isLargeText ? '\n' : '  ')}
         </AppText>
         {isHoliday && <View style={[styles.holidayBar, isSelected && styles.selectedHolidayBar]} />}
         {isToday && <View style={styles.todayRing} />}
