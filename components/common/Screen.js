@@ -8,13 +8,12 @@ import { Header } from './Header';
 import { ScreenScrollView } from './ScreenContent';
 
 /**
- * A header, scrolling `children` and an optional fixed `footer`. Other props go to the Header,
- * unless `header` replaces it. With `hasList`, `children` render a ScreenList, which scrolls itself.
+ * A header, scrolling `children` and an optional fixed `footer`. Other props go to the Header.
+ * With `hasList`, `children` render a ScreenList, which scrolls itself.
  * With `isDeferred`, the content mounts one frame after the header, so that the opening
  * transition runs on the UI thread while the content renders.
  */
 export function Screen({
-  header,
   footer,
   hasList = false,
   isDeferred = true,
@@ -29,7 +28,7 @@ export function Screen({
   return (
     <View style={[styles.screen, { paddingBottom: bottom }]} testID={testID}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {header ?? <Header {...headerProps} />}
+        <Header {...headerProps} />
         <Body>
           {hasList ? (
             children
